@@ -1,0 +1,13 @@
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+
+// Settings are inlined into cached modules, so a build for one project must not reuse another's cache.
+config.cacheVersion = `${process.env.EXPO_PUBLIC_SUPABASE_URL} ${process.env.EXPO_PUBLIC_SUPABASE_PUBLISHABLE_KEY}`;
+config.resolver.blockList = [
+  config.resolver.blockList,
+  /[\\/]\.cache[\\/]test-\d+[\\/]/,
+  /[\\/]content[\\/]media[\\/]/,
+].flat();
+
+module.exports = config;
