@@ -1,0 +1,22 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+const VERSION = 1;
+
+/** A small value that one account keeps on this device alone. It goes when the account's data is wiped. */
+export function deviceValue<Value>(name: string, initial: Value) {
+  const keyOf = (accountId: string) => `lj:${accountId}:${name}`;
+  return {
+    async read(accountId: string): Promise<Value> {
+      const text = await AsyncStorage.getItem(keyOf(accountId));
+      if (text === null) return initial;
+      try {
+        const stored: { version: number; value: Value } = JSON.parse(text);
+        return stored.version === VERSION ? stored.value : initial;
+      } catch {
+        return initial;
+      }
+    },
+    write: (accountId: string, value: Value) =>
+      AsyncStorage.setItem(keyOf(accountId), JSON.stringify({ version: VERSION, value })),
+  };
+}
