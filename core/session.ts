@@ -1,0 +1,138 @@
+import type { Session } from '@supabase/supabase-js';
+import { create } from 'zustand';
+
+import {
+  accountIdsOnDevice,
+  authRequests,
+  failureOf,
+  forgetIdentity,
+  identityOf,
+  keepSession,
+  readIdentity,
+  revokeSession,
+  saveIdentity,
+} from '@/services/auth.service';
+import { closeRecords, openRecords, wipeRecords } from '@/services/records.service';
+import { connectAccount, disconnectAccount, hasStoredSession, newVisitor } from '@/services/supabase.service';
+import { isSecureUrl } from '@/services/transport.service';
+import type { AuthFailure, Identity } from '@/types/auth.types';
+import { settings } from '@/utils/settings';
+
+interface SessionState {
+  status: 'starting' | 'signedOut' | 'signedIn';
+  accountId: string | null;
+  email: string | null;
+  /** Why the adult is signed out, when it takes explaining. */
+  notice: 'expired' | 'deletionRequested' | 'deletedElsewhere' | null;
+}
+
+export const useSession = create<SessionState>(() => ({
+  status: 'starting',
+  accountId: null,
+  email: null,
+  notice: null,
+}));
+
+let isSigningOut = false;
+
+const isCurrent = (accountId: string) => useSession.getState().accountId === accountId;
+
+function showSignedOut(notice: SessionState['notice']): void {
+  useSession.setState({ status: 'signedOut', accountId: null, email: null, notice });
+}
+
+function connect(accountId: string): void {
+  connectAccount(accountId, () => void suspend(accountId));
+}
+
+async function open({ email, ...account }: Identity): Promise<void> {
+  await openRecords(account, {
+    onAccountBlocked: () => void eraseFromDevice(account.id, 'deletedElsewhere'),
+  });
+  useSession.setState({ status: 'signedIn', accountId: account.id, email, notice: null });
+}
+
+/** The server ended the session. Unsent work stays for the account's next sign-in. */
+async function suspend(accountId: string): Promise<void> {
+  if (isSigningOut || !isCurrent(accountId)) return;
+  disconnectAccount();
+  showSignedOut('expired');
+  await closeRecords();
+  await eraseDeletedAccounts();
+}
+
+export async function eraseFromDevice(accountId: string, notice: SessionState['notice']): Promise<void> {
+  const isAnotherAdultIn = () => useSession.getState().status === 'signedIn' && !isCurrent(accountId);
+  if (isCurrent(accountId)) disconnectAccount();
+  try {
+    await wipeRecords(accountId);
+    await forgetIdentity(accountId);
+  } finally {
+    if (!isAnotherAdultIn()) showSignedOut(notice);
+  }
+}
+
+/** An account with no session here cannot learn of its deletion through sync, so the device asks. */
+export async function eraseDeletedAccounts(): Promise<void> {
+  try {
+    for (const accountId of await accountIdsOnDevice()) {
+      if (!isCurrent(accountId) && (await authRequests.isAccountGone(await newVisitor(), accountId))) {
+        await eraseFromDevice(accountId, 'deletedElsewhere');
+      }
+    }
+  } catch {
+    // No answer is not a deletion. The next contact asks again.
+  }
+}
+
+/** Why this build cannot talk to its project, if it cannot. */
+export function settingsProblem(): 'missing' | 'insecure' | null {
+  if (!settings.supabaseUrl || !settings.supabaseKey) return 'missing';
+  return isSecureUrl(settings.supabaseUrl) ? null : 'insecure';
+}
+
+/** Opens the last account from the device alone, however old its token is. */
+export async function restoreSession(): Promise<void> {
+  const identity = await readIdentity();
+  if (identity && (await hasStoredSession(identity.id))) {
+    connect(identity.id);
+    await open(identity);
+  } else {
+    showSignedOut(identity && 'expired');
+  }
+  void eraseDeletedAccounts();
+}
+
+/** Makes a session that Auth has just granted the device's own. */
+export async function adoptSession(session: Session): Promise<void> {
+  const identity = identityOf(session.user);
+  connect(identity.id);
+  await keepSession(session);
+  await saveIdentity(identity);
+  if (!isCurrent(identity.id)) await open(identity);
+}
+
+export async function signOut(): Promise<void> {
+  const { accountId } = useSession.getState();
+  if (!accountId || isSigningOut) return;
+  isSigningOut = true;
+  try {
+    await revokeSession();
+    await eraseFromDevice(accountId, null);
+  } finally {
+    isSigningOut = false;
+  }
+}
+
+/** Asks the server whether this is the signed-in adult's password. Never rejects. */
+export async function verifyPassword(password: string): Promise<'ok' | AuthFailure> {
+  try {
+    const visitor = await newVisitor();
+    await authRequests.signIn(visitor, { email: useSession.getState().email ?? '', password });
+    void visitor.auth.signOut({ scope: 'local' });
+    return 'ok';
+  } catch (error) {
+    const failure = failureOf(error);
+    return failure === 'wrongCredentials' ? 'wrongPassword' : failure;
+  }
+}
