@@ -1,0 +1,3 @@
+import type { AuthoredActivity } from '@/types/activity.types';
+
+export const texts: AuthoredActivity[] = [];

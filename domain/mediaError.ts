@@ -1,0 +1,14 @@
+/**
+ * offline: the server could not be reached. diskFull: the device has no room.
+ * unavailable: the server did not send the right file. notDownloaded: a file was opened before it was fetched.
+ */
+type MediaFailure = 'offline' | 'diskFull' | 'unavailable' | 'notDownloaded';
+
+export class MediaError extends Error {
+  readonly reason: MediaFailure;
+
+  constructor(reason: MediaFailure, message: string, options?: ErrorOptions) {
+    super(message, options);
+    this.reason = reason;
+  }
+}

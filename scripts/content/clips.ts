@@ -1,0 +1,26 @@
+import { parse } from 'node:path';
+
+import { catalog } from '@/content/catalog';
+import type { Speech } from '@/types/question.types';
+
+import { main } from '../lib/run';
+import { CONTENT_FOLDERS } from './paths';
+import { recordingsIn } from './recipes';
+import { isSpeech } from './speech';
+
+function speechesIn(value: unknown): Speech[] {
+  if (isSpeech(value)) return [value];
+  return typeof value === 'object' && value !== null ? Object.values(value).flatMap(speechesIn) : [];
+}
+
+/** The script for a recording session: a line for each clip that has no recording yet, the diagnostic's first. */
+main(async () => {
+  const done = new Set(recordingsIn(CONTENT_FOLDERS.recordings).keys());
+  for (const entry of [...catalog.quizItems, ...catalog.activities]) {
+    for (const { clip, text, respelled } of speechesIn(entry)) {
+      if (!done.has(clip))
+        console.log([parse(clip).name, text.replace(/\s+/g, ' '), respelled, entry.id].join('\t'));
+      done.add(clip);
+    }
+  }
+});
