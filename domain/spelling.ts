@@ -1,0 +1,88 @@
+import type { SpellingMistakeKind } from '../types/question.types';
+import { align, type Step, type StepKind } from './spelling/align';
+import { tidy, toGraphemes } from './spelling/graphemes';
+
+export interface SpellingMistake {
+  kind: SpellingMistakeKind;
+  /** The target's letters, in capitals; empty where the child added some. */
+  expected: string;
+  /** What stands in their place, in capitals; empty where the child left them out. */
+  written: string;
+}
+
+const LONGEST_TARGET = 200;
+
+/** How much of a stretch of the target still shows through each kind of change. */
+const LIKENESS: Record<StepKind, number> = {
+  same: 1,
+  accent: 1,
+  segmentation: 1,
+  amAo: 1,
+  multipleSpellings: 1,
+  speechBased: 1,
+  overcorrection: 0.75,
+  voicing: 0.75,
+  similarLetters: 0.5,
+  inversion: 0.5,
+  omission: 0,
+  addition: 0,
+  other: 0,
+};
+
+function isUnrelated(steps: Step[]): boolean {
+  let letters = 0;
+  let alike = 0;
+  for (const { kind, expected, written } of steps) {
+    const size = Math.max(expected.length, written.length);
+    letters += size;
+    alike += size * LIKENESS[kind];
+  }
+  // Any two words share a few letters by chance. Leaving letters out is one habit however often it
+  // shows (BNC for BONECA), but several unlike changes need more of the word around them.
+  const changes = steps.filter(({ kind }) => LIKENESS[kind] < 1);
+  const isOneHabit = changes.every(
+    ({ kind }, index) => index === 0 || (kind !== 'other' && kind === changes[0]?.kind),
+  );
+  return alike / letters < (isOneHabit ? 0.4 : 0.65);
+}
+
+/** Makes one mistake of a syllable left out or added, and of the accent that stands for a dropped R (comê). */
+function joinNeighbours(steps: Step[]): Step[] {
+  const joined: Step[] = [];
+  for (const step of steps) {
+    const last = joined.at(-1);
+    const continuesRun = last?.kind === step.kind && LIKENESS[step.kind] === 0;
+    const marksDroppedSound =
+      last?.kind === 'accent' && step.kind === 'speechBased' && /^[rl]$/.test(step.expected) && !step.written;
+    if (last && (continuesRun || marksDroppedSound)) {
+      joined.splice(-1, 1, {
+        ...step,
+        expected: last.expected + step.expected,
+        written: last.written + step.written,
+      });
+    } else {
+      joined.push(step);
+    }
+  }
+  return joined;
+}
+
+/**
+ * Reads a child's spelling of a Portuguese word or short phrase, in the classes that Brazilian
+ * teachers use. Letter case, Unicode form and punctuation are ignored.
+ * @returns The mistakes from left to right: none when right, and one `other` when unrelated to the target.
+ */
+export function classifySpelling(written: string, target: string): SpellingMistake[] {
+  const whole: Step = { kind: 'other', expected: tidy(target), written: tidy(written) };
+  if (whole.written === whole.expected) return [];
+  if (whole.expected.length > LONGEST_TARGET) {
+    throw new RangeError(`The target must be a word or a phrase of at most ${LONGEST_TARGET} characters.`);
+  }
+  const isWorthAligning = whole.written !== '' && whole.written.length <= 3 * whole.expected.length;
+  const steps = isWorthAligning ? align(toGraphemes(whole.expected), toGraphemes(whole.written)) : [whole];
+  return (isUnrelated(steps) ? [whole] : joinNeighbours(steps)).flatMap(({ kind, ...letters }) =>
+    kind === 'same'
+      ? []
+      : { kind, expected: letters.expected.toUpperCase(), written: letters.written.toUpperCase() },
+  );
+}
