@@ -1,0 +1,11 @@
+type ScoreProblem = 'empty' | 'notNumber' | 'notWhole' | 'outOfRange';
+
+/** A worksheet's score as an adult types it: spaces and a percent sign are fine. */
+export function readPrintedScore(typed: string): { score: number } | { problem: ScoreProblem } {
+  const text = typed.trim().replace(/\s*%$/, '');
+  if (!text) return { problem: 'empty' };
+  if (/^-?\d*[.,]\d+$/.test(text)) return { problem: 'notWhole' };
+  if (!/^-?\d+$/.test(text)) return { problem: 'notNumber' };
+  const score = Number(text);
+  return text.startsWith('-') || score > 100 ? { problem: 'outOfRange' } : { score };
+}
