@@ -2,44 +2,56 @@ import { create } from 'zustand';
 
 import { deviceValue } from '@/services/deviceValue.service';
 
-export type ChildTask =
+import { restorePinTries } from './pin';
+
+type ChildTask =
   | { kind: 'diagnostic'; childId: string; assessmentId: string }
   | { kind: 'activity'; childId: string; planItemId: string };
 
 export type ExitTarget = 'overview' | 'report' | 'plan';
 
-interface ChildModeState {
-  accountId: string | null;
+interface Stay {
   /** While this is set, the adult's screens are not drawn at all. */
   task: ChildTask | null;
+  /** The unscored steps (greeting, rest, practice) already behind the child, so a restart repeats none. */
+  passed: string[];
+}
+
+interface ChildModeState extends Stay {
+  accountId: string | null;
   /** Where the adult's screens open after child mode. */
   exit: { childId: string; to: ExitTarget } | null;
   enter: (task: ChildTask) => void;
+  pass: (steps: string[]) => void;
   leave: (to: ExitTarget) => void;
 }
 
-const storedTask = deviceValue<ChildTask | null>('childMode', null);
+const NO_STAY: Stay = { task: null, passed: [] };
+const storedStay = deviceValue('childMode', NO_STAY);
 
 export const useChildMode = create<ChildModeState>((set, get) => {
-  function change(next: Pick<ChildModeState, 'task' | 'exit'>) {
-    const { accountId } = get();
-    // On a full disk the lock still holds until the app closes, and the first answer reports the disk.
-    if (accountId) storedTask.write(accountId, next.task).catch(() => undefined);
-    set(next);
+  function keep(stay: Stay, exit: ChildModeState['exit'] = null) {
+    void storedStay.write(get().accountId, stay);
+    set({ ...stay, exit });
   }
   return {
+    ...NO_STAY,
     accountId: null,
-    task: null,
     exit: null,
-    enter: (task) => change({ task, exit: null }),
+    enter: (task) => keep({ task, passed: [] }),
+    pass(steps) {
+      const { task, passed } = get();
+      if (task) keep({ task, passed: [...passed, ...steps] });
+    },
     leave(to) {
       const { task } = get();
-      if (task) change({ task: null, exit: { childId: task.childId, to } });
+      if (task) keep(NO_STAY, { childId: task.childId, to });
     },
   };
 });
 
 /** Awaited before anything is drawn, so that a restart never shows an adult's screen to the child. */
 export async function restoreChildMode(accountId: string): Promise<void> {
-  useChildMode.setState({ accountId, task: await storedTask.read(accountId), exit: null });
+  const [stay] = await Promise.all([storedStay.read(accountId), restorePinTries(accountId)]);
+  useChildMode.setState({ ...stay, accountId, exit: null });
 }

@@ -16,7 +16,11 @@ export function deviceValue<Value>(name: string, initial: Value) {
         return initial;
       }
     },
-    write: (accountId: string, value: Value) =>
-      AsyncStorage.setItem(keyOf(accountId), JSON.stringify({ version: VERSION, value })),
+    /** Never rejects: on a full disk the value lasts until the app closes, and saving a record reports it. */
+    async write(accountId: string | null, value: Value): Promise<void> {
+      if (!accountId) return;
+      const text = JSON.stringify({ version: VERSION, value });
+      await AsyncStorage.setItem(keyOf(accountId), text).catch(() => undefined);
+    },
   };
 }
