@@ -29,6 +29,19 @@ const LIKENESS: Record<StepKind, number> = {
   other: 0,
 };
 
+/**
+ * Any two words share a few letters by chance. One habit may wear a word down a long way (BNC for
+ * BONECA), but the more kinds of change it takes, the more of the word must be left standing.
+ */
+function likenessNeeded(steps: Step[]): number {
+  const changes = steps.map(({ kind }) => kind).filter((kind) => kind !== 'same' && kind !== 'accent');
+  const habits = new Set(changes);
+  const unexplained = changes.filter((kind) => kind === 'other' || kind === 'addition');
+  if (habits.size === 1 && unexplained.length <= 1) return 0.4;
+  const soundChanges = [...habits].filter((kind) => LIKENESS[kind] < 1);
+  return soundChanges.length <= 1 && habits.size <= 2 ? 0.6 : 0.66;
+}
+
 function isUnrelated(steps: Step[]): boolean {
   let letters = 0;
   let alike = 0;
@@ -37,24 +50,20 @@ function isUnrelated(steps: Step[]): boolean {
     letters += size;
     alike += size * LIKENESS[kind];
   }
-  // Any two words share a few letters by chance. Leaving letters out is one habit however often it
-  // shows (BNC for BONECA), but several unlike changes need more of the word around them.
-  const changes = steps.filter(({ kind }) => LIKENESS[kind] < 1);
-  const isOneHabit = changes.every(
-    ({ kind }, index) => index === 0 || (kind !== 'other' && kind === changes[0]?.kind),
-  );
-  return alike / letters < (isOneHabit ? 0.4 : 0.65);
+  return alike / letters < likenessNeeded(steps);
 }
 
-/** Makes one mistake of a syllable left out or added, and of the accent that stands for a dropped R (comê). */
+/** Makes one mistake of a syllable left out or added, and of an ending respelled with its accent (comê, chapel). */
 function joinNeighbours(steps: Step[]): Step[] {
   const joined: Step[] = [];
   for (const step of steps) {
     const last = joined.at(-1);
     const continuesRun = last?.kind === step.kind && LIKENESS[step.kind] === 0;
-    const marksDroppedSound =
-      last?.kind === 'accent' && step.kind === 'speechBased' && /^[rl]$/.test(step.expected) && !step.written;
-    if (last && (continuesRun || marksDroppedSound)) {
+    const takesAccentAlong =
+      last?.kind === 'accent' &&
+      (step.kind === 'speechBased' || step.kind === 'overcorrection') &&
+      /^[lru]?$/.test(step.expected);
+    if (last && (continuesRun || takesAccentAlong)) {
       joined.splice(-1, 1, {
         ...step,
         expected: last.expected + step.expected,

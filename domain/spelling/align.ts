@@ -61,7 +61,7 @@ function stretchesOf(graphemes: Grapheme[]): Grapheme[][] {
 const sorted = (text: string) => [...text].sort().join('');
 
 /** The one change that turns on an accent, which the rules do not see: a til against M or N (maçan, cãpo). */
-const NASAL_RESPELLED = /^(ã>a[mn]|a[mn]>ã|õ>o[mn]|o[mn]>õ)$/;
+const NASAL_RESPELLED = /^(ã>[aáâã][mn]|a[mn]>ã|õ>o[mn]|o[mn]>õ)$/;
 
 function explain(target: Grapheme, written: Grapheme, isOneGrapheme: boolean): StepKind | undefined {
   if (target.text === written.text) return 'same';

@@ -13,7 +13,7 @@ export interface Grapheme {
 const GRAPHEME = /[cln]h|rr|ss|sç|(?:[sx]c|[qg]u)(?=[eéêií])|./gu;
 const STRESS_MARK = /[áéíóúâêô]/;
 /** A syllable's vowel with its glide. The I of "rainha" or "cair" is a vowel of its own. */
-const NUCLEUS = /(?!(?<=[qg])u[aeio])[aeiou](?:[iu](?!nh|[lmnrz](?![aeiour])))?/g;
+const NUCLEUS = /(?!(?<=[qg])u[aeio])[aeiou](?:[iu](?!nh|u$|[lmnrz](?![aeiour])))?/g;
 
 /** Lower case, composed, with single spaces and no punctuation. */
 export function tidy(text: string): string {

@@ -41,7 +41,7 @@ const ROWS: [SpellingMistakeKind, Row[]][] = [
     [
       ['s|z|x', 's|z', BETWEEN_VOWELS], // caza, asul, ezame
       ['s|z', 'x', { before: /^h?e$/ }], // excola
-      ['s|z|x', 's|z|x|ss|ç', CLOSES_SYLLABLE], // felis, esplicar
+      ['s|z|x', 's|z|x|ss|c|ç', CLOSES_SYLLABLE], // felis, esplicar
       ['s', 'z', { before: /tran$/ }], // trânzito
       ['z', 's', { before: /[lnr]$/ }], // cinsa
       ['s|ss|ç|sç|x', 's|ss|c|ç|sç'], // pásaro, prósimo
@@ -100,6 +100,8 @@ const ROWS: [SpellingMistakeKind, Row[]][] = [
     [
       ['i', 'e', UNSTRESSED], // cenema
       ['u', 'o', UNSTRESSED], // fugio
+      ['i', 'e', END], // abacaxe
+      ['u', 'o', END], // urubo
       ['u|o', 'l', { ...CLOSES_SYLLABLE, ...UNSTRESSED }], // chapel
       ['r', 'l', { before: /[aeiou]$/, after: /^[^aeiou]/ }], // galfo
       ['i', 'lh', BETWEEN_VOWELS], // melha
@@ -123,7 +125,7 @@ const ROWS: [SpellingMistakeKind, Row[]][] = [
     'similarLetters',
     [
       ['b|d|p|q', 'b|d|p|q'],
-      ['qu', 'pu'],
+      ['qu', 'p|pu'],
       ['ch|lh|nh', 'ch|lh|nh|mh'],
       ...eitherWay(['m', 'n|w'], ['n', 'u'], ['ch', 'cl'], ['nh', 'nl']),
     ],
@@ -133,6 +135,7 @@ const ROWS: [SpellingMistakeKind, Row[]][] = [
     [
       ...eitherWay([' r|-r|r r', 'rr']), // derrepente
       ...eitherWay([' s|-s|s s', 'ss']), // gira sol
+      ...eitherWay(['m ', 'n'], ['m m', 'm']), // encima, com migo
     ],
   ],
   [

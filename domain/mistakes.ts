@@ -1,0 +1,40 @@
+import type { Mistake, MistakeKind, QuizItem, TilesQuestion } from '@/types/question.types';
+import type { ItemResponse } from '@/types/records.types';
+import { t } from '@/utils/i18n';
+
+import { classifySpelling } from './spelling';
+
+/** Kinds in which two letters stand in for each other, in either direction. */
+const SWAPS: MistakeKind[] = ['voicing', 'similarLetters', 'vowelSwap'];
+
+/** What a row of tiles reads as, with the fixed text around its gaps. */
+export function readTiles({ frame, options }: TilesQuestion, values: string[]): string {
+  const placed = [...values];
+  const pieces = frame?.map((fixed) => fixed ?? placed.shift() ?? '') ?? values;
+  const areWords = options.some(({ text }) => text === undefined || /[aeiou][^aeiou]+[aeiou]/i.test(text));
+  return pieces.join(areWords ? ' ' : '');
+}
+
+/** What a wrong answer suggests. "Não sei" and an adult's verdict suggest nothing. */
+export function mistakesIn({ question }: QuizItem, { answer, correct }: ItemResponse): Mistake[] {
+  if (correct || question.kind === 'adultScored' || !('values' in answer)) return [];
+  const suggested = answer.values
+    .filter((value) => !question.key.includes(value))
+    .flatMap((value) => question.options.find((option) => option.value === value)?.suggests ?? []);
+  if (question.kind === 'choice' || (question.key.length === 1 && suggested.length > 0)) return suggested;
+  return classifySpelling(readTiles(question, answer.values), readTiles(question, question.key)).map(
+    ({ kind, expected, written }) => (kind === 'other' ? { kind } : { kind, letters: [expected, written] }),
+  );
+}
+
+/** A lower-case phrase, such as "troca entre F e V". */
+export function describeMistake({ kind, letters }: Mistake): string {
+  const name = t(`skills.mistakes.${kind}`);
+  if (!letters || kind === 'segmentation' || kind === 'amAo') return name;
+  const [expected, taken] = letters;
+  if (!expected || !taken) return t('skills.withLetters.one', { name, letter: expected || taken });
+  if (!SWAPS.includes(kind) && kind !== 'other')
+    return t('skills.withLetters.instead', { name, expected, taken });
+  const [first, second] = [...letters].sort();
+  return t('skills.withLetters.swap', { first, second });
+}
