@@ -509,7 +509,18 @@ export type Database = {
       [_ in never]: never;
     };
     Functions: {
+      abandon_expired_assessments: { Args: Record<PropertyKey, never>; Returns: number };
+      erase_due_accounts: {
+        Args: { skipped_ids: string[] };
+        Returns: {
+          account_id: string;
+          failure: string;
+        }[];
+      };
+      is_account_gone: { Args: { account_id: string }; Returns: boolean };
       pull_changes: { Args: { after_child?: string; since?: string }; Returns: Json };
+      read_plan_sources: { Args: { account: string; child: string }; Returns: Json };
+      save_plan: { Args: { child: string; outcome: Json; revision: string }; Returns: Json };
     };
     Enums: {
       account_role: 'parent' | 'teacher';
