@@ -3,6 +3,7 @@ import { create } from 'zustand';
 
 import {
   accountIdsOnDevice,
+  AuthRefusal,
   authRequests,
   failureOf,
   forgetIdentity,
@@ -124,15 +125,24 @@ export async function signOut(): Promise<void> {
   }
 }
 
+/** Signs the current adult in afresh on a visitor client, which works whatever state the device's token is in. */
+export async function reauthenticate(password: string) {
+  const visitor = await newVisitor();
+  try {
+    const email = useSession.getState().email ?? '';
+    return { visitor, session: await authRequests.signIn(visitor, { email, password }) };
+  } catch (error) {
+    throw failureOf(error) === 'wrongCredentials' ? new AuthRefusal('wrongPassword') : error;
+  }
+}
+
 /** Asks the server whether this is the signed-in adult's password. Never rejects. */
 export async function verifyPassword(password: string): Promise<'ok' | AuthFailure> {
   try {
-    const visitor = await newVisitor();
-    await authRequests.signIn(visitor, { email: useSession.getState().email ?? '', password });
+    const { visitor } = await reauthenticate(password);
     void visitor.auth.signOut({ scope: 'local' });
     return 'ok';
   } catch (error) {
-    const failure = failureOf(error);
-    return failure === 'wrongCredentials' ? 'wrongPassword' : failure;
+    return failureOf(error);
   }
 }

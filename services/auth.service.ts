@@ -2,7 +2,7 @@ import type { Session } from '@supabase/supabase-js';
 
 import { getSupabase } from './supabase.service';
 
-export { failureOf } from './auth/failures';
+export { AuthRefusal, failureOf } from './auth/failures';
 export { accountIdsOnDevice, forgetIdentity, identityOf, readIdentity, saveIdentity } from './auth/identity';
 export * as authRequests from './auth/requests';
 

@@ -1,5 +1,7 @@
 import { isAllowedUrl } from '@/domain/urlPolicy';
 
+import { sendUncached } from './transport/send';
+
 const TIME_LIMIT_MS = 15_000;
 
 export class InsecureUrlError extends Error {
@@ -30,4 +32,4 @@ export function guardFetch(send: typeof fetch): typeof fetch {
 }
 
 /** The one gate for every request and download. Its time limit covers reading the body too. */
-export const guardedFetch = guardFetch((input, init) => fetch(input, init));
+export const guardedFetch = guardFetch(sendUncached);

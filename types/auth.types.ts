@@ -15,6 +15,9 @@ export interface Registration extends Credentials {
   displayName: string;
 }
 
+/** What an e-mailed code is for. */
+export type CodePurpose = 'signup' | 'recovery';
+
 /** Why an account request failed. Each has its message in `auth.failures`. */
 export type AuthFailure =
   | 'wrongCredentials'
@@ -26,6 +29,7 @@ export type AuthFailure =
   | 'samePassword'
   | 'wrongCode'
   | 'beingDeleted'
+  | 'deletionUnknown'
   | 'tooManyTries'
   | 'unreachable'
   | 'unexpected';

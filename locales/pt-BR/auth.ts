@@ -1,4 +1,65 @@
 export const auth = {
+  email: 'E-mail',
+  password: 'Senha',
+  newPassword: 'Senha nova',
+  passwordHint: 'Pelo menos {{min}} letras ou números.',
+  name: 'Seu nome',
+  signIn: {
+    title: 'Que bom ver você',
+    intro: 'Entre com o e-mail e a senha da sua conta.',
+    submit: 'Entrar',
+    forgot: 'Esqueci minha senha',
+    noAccount: 'Ainda não tenho conta',
+  },
+  signUp: {
+    title: 'Crie a sua conta',
+    intro: 'É de graça. A conta é do adulto: a criança não precisa de e-mail nem de senha.',
+    role: 'Quem é você?',
+    roles: { parent: 'Família', teacher: 'Professor(a)' },
+    consent: {
+      parent:
+        'Tenho 18 anos ou mais e aceito os termos. Como responsável, autorizo guardar o apelido, o ano escolar e as respostas da criança.',
+      teacher:
+        'Tenho 18 anos ou mais e aceito os termos. Os responsáveis me autorizaram a guardar o apelido, o ano escolar e as respostas de cada criança.',
+    },
+    submit: 'Criar conta',
+    hasAccount: 'Já tenho conta',
+  },
+  code: {
+    label: 'Código',
+    resend: 'Enviar outro código',
+    otherEmail: 'Corrigir o e-mail',
+    resent: 'Enviamos outro código.',
+  },
+  confirm: {
+    title: 'Confirme o seu e-mail',
+    intro: 'Digite o código que enviamos para {{email}}. Se não achar, olhe no spam.',
+    submit: 'Confirmar',
+    linkInstead: 'Veio um link em vez de um código? Abra o link, volte e entre com a sua senha.',
+  },
+  recovery: {
+    title: 'Recuperar a senha',
+    intro: 'Vamos enviar um código para o seu e-mail. Com ele, você cria uma senha nova.',
+    send: 'Enviar código',
+    sent: 'Se {{email}} tem conta, o código já foi enviado. Se não achar, olhe no spam.',
+    submit: 'Salvar senha e entrar',
+  },
+  notices: {
+    expired: 'Entre de novo para continuar. O que foi feito neste aparelho está guardado.',
+    deletionRequested:
+      'Pedido recebido. Os dados já saíram deste aparelho, e todo o resto será apagado em até 30 dias.',
+    deletedElsewhere: 'Foi pedida a exclusão da conta. Os dados dela saíram deste aparelho.',
+  },
+  invalid: {
+    nameMissing: 'Digite o seu nome.',
+    nameLong: 'Use um nome de até {{max}} letras.',
+    emailMissing: 'Digite o seu e-mail.',
+    passwordMissing: 'Digite a sua senha.',
+    passwordShort: 'A senha precisa de pelo menos {{min}} letras ou números.',
+    passwordLong: 'Esta senha é longa demais. Use uma mais curta.',
+    consentMissing: 'Para criar a conta, marque que você aceita.',
+    code: 'Digite todos os números do código que chegou no e-mail.',
+  },
   failures: {
     wrongCredentials: 'E-mail ou senha incorretos.',
     wrongPassword: 'Senha incorreta.',
@@ -9,6 +70,7 @@ export const auth = {
     samePassword: 'A senha nova precisa ser diferente da atual.',
     wrongCode: 'Código errado ou vencido. Confira ou peça outro.',
     beingDeleted: 'Esta conta está sendo excluída. Em até 30 dias, o e-mail fica livre para uma conta nova.',
+    deletionUnknown: 'A conexão caiu e não sabemos se o pedido chegou. Tente de novo com internet.',
     tooManyTries: 'Foram muitas tentativas. Espere alguns minutos e tente de novo.',
     unreachable: 'Sem conexão. Confira a internet e tente de novo.',
     unexpected: 'Algo deu errado do nosso lado. Tente de novo daqui a pouco.',

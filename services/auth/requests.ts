@@ -1,7 +1,7 @@
 import type { Session } from '@supabase/supabase-js';
 
 import type { Supabase } from '@/services/supabase/clients';
-import type { Credentials, Registration } from '@/types/auth.types';
+import type { CodePurpose, Credentials, Registration } from '@/types/auth.types';
 
 import { AuthRefusal, failureOf } from './failures';
 
@@ -28,24 +28,23 @@ export async function signIn(visitor: Supabase, { email, password }: Credentials
   return admit(visitor, data.session);
 }
 
-/** Gives no session when the project wants the e-mail confirmed first. */
 export async function signUp(
   visitor: Supabase,
   { email, password, role, displayName }: Registration,
   termsVersion: string,
-): Promise<Session | null> {
+): Promise<Session> {
   const { data, error } = await visitor.auth.signUp({
     email,
     password,
     options: { data: { role, display_name: displayName, terms_version: termsVersion } },
   });
   if (error) throw error;
+  if (data.session) return data.session;
   // With confirmation on, Auth answers a taken address with a made-up user that has no identity.
-  if (!data.session && data.user?.identities?.length === 0) throw new AuthRefusal('emailTaken');
-  return data.session;
+  throw new AuthRefusal(data.user?.identities?.length === 0 ? 'emailTaken' : 'emailUnconfirmed');
 }
 
-export async function sendCode(visitor: Supabase, type: 'signup' | 'recovery', email: string): Promise<void> {
+export async function sendCode(visitor: Supabase, type: CodePurpose, email: string): Promise<void> {
   const { error } =
     type === 'signup'
       ? await visitor.auth.resend({ type, email })
@@ -55,7 +54,7 @@ export async function sendCode(visitor: Supabase, type: 'signup' | 'recovery', e
 
 export async function redeemCode(
   visitor: Supabase,
-  type: 'signup' | 'recovery',
+  type: CodePurpose,
   email: string,
   code: string,
 ): Promise<Session> {
@@ -65,7 +64,23 @@ export async function redeemCode(
 }
 
 /** Auth ends the account's other sessions, and keeps the visitor's. */
-export async function setPassword(visitor: Supabase, password: string): Promise<void> {
-  const { error } = await visitor.auth.updateUser({ password });
+export async function setPassword(
+  visitor: Supabase,
+  password: string,
+  currentPassword?: string,
+): Promise<void> {
+  const { error } = await visitor.auth.updateUser({ password, current_password: currentPassword });
   if (error) throw error;
+}
+
+/** `visitor` has just signed in as the account. */
+export async function requestDeletion(visitor: Supabase, accountId: string): Promise<void> {
+  const { error } = await visitor.functions.invoke('request-deletion');
+  if (!error) return;
+
+  // The request may have arrived with only its answer lost, and the adult must be told the truth.
+  const isGone = await isAccountGone(visitor, accountId).catch(() => {
+    throw new AuthRefusal('deletionUnknown');
+  });
+  if (!isGone) throw new AuthRefusal('unexpected');
 }

@@ -1,0 +1,40 @@
+import {
+  checkCode,
+  checkDisplayName,
+  checkEmail,
+  checkNewPassword,
+  cleanCode,
+  cleanEmail,
+} from './credentials';
+
+test('an e-mail typed with spaces and capitals is the same address', () => {
+  expect(checkEmail(' Ana.Souza@Example.com ')).toBe(true);
+  expect(cleanEmail(' Ana.Souza@Example.com ')).toBe('ana.souza@example.com');
+});
+
+test.each(['ana', 'ana@', 'ana@example', 'ana souza@example.com', 'ana@example,com'])(
+  '"%s" is not an e-mail',
+  (typed) => {
+    expect(checkEmail(typed)).toMatch(/Confira o e-mail/);
+  },
+);
+
+test('a password has at least 8 characters and at most 72 bytes', () => {
+  expect(checkNewPassword('1234567')).toMatch(/pelo menos 8/);
+  expect(checkNewPassword(' '.repeat(8))).toMatch(/pelo menos 8/);
+  expect(checkNewPassword('12345678')).toBe(true);
+  expect(checkNewPassword('ç'.repeat(36))).toBe(true);
+  expect(checkNewPassword('ç'.repeat(37))).toMatch(/longa demais/);
+});
+
+test('a code may be typed in groups', () => {
+  expect(cleanCode(' 123 456 ')).toBe('123456');
+  expect(checkCode('1234-5678')).toBe(true);
+  expect(checkCode('12345')).toMatch(/todos os números/);
+});
+
+test('a name is measured in characters, as the database measures it', () => {
+  expect(checkDisplayName('   ')).toBe('Digite o seu nome.');
+  expect(checkDisplayName(` ${'🌻'.repeat(60)} `)).toBe(true);
+  expect(checkDisplayName('a'.repeat(61))).toMatch(/até 60/);
+});

@@ -1,0 +1,40 @@
+import { validate as isEmail } from 'email-validator';
+
+import { t } from '@/utils/i18n';
+
+// Each check gives true or the message to show, as react-hook-form expects.
+
+export const PASSWORD_MIN_LENGTH = 8;
+/** Auth hashes with bcrypt, and refuses anything longer. */
+const PASSWORD_MAX_BYTES = 72;
+const DISPLAY_NAME_MAX_LENGTH = 60;
+
+export const cleanEmail = (typed: string) => typed.trim().toLowerCase();
+export const cleanCode = (typed: string) => typed.replace(/[\s.-]/g, '');
+export const cleanDisplayName = (typed: string) => typed.normalize().trim().replace(/\s+/g, ' ');
+
+export function checkEmail(typed: string): true | string {
+  if (!typed.trim()) return t('auth.invalid.emailMissing');
+  return isEmail(cleanEmail(typed)) || t('auth.failures.emailInvalid');
+}
+
+export function checkPassword(typed: string): true | string {
+  return typed !== '' || t('auth.invalid.passwordMissing');
+}
+
+export function checkNewPassword(typed: string): true | string {
+  if (typed.trim().length < PASSWORD_MIN_LENGTH)
+    return t('auth.invalid.passwordShort', { min: PASSWORD_MIN_LENGTH });
+  return new TextEncoder().encode(typed).length <= PASSWORD_MAX_BYTES || t('auth.invalid.passwordLong');
+}
+
+/** A project chooses how long its codes are, from 6 to 10 digits. */
+export function checkCode(typed: string): true | string {
+  return /^\d{6,10}$/.test(cleanCode(typed)) || t('auth.invalid.code');
+}
+
+export function checkDisplayName(typed: string): true | string {
+  const { length } = [...cleanDisplayName(typed)];
+  if (length === 0) return t('auth.invalid.nameMissing');
+  return length <= DISPLAY_NAME_MAX_LENGTH || t('auth.invalid.nameLong', { max: DISPLAY_NAME_MAX_LENGTH });
+}
