@@ -1,0 +1,31 @@
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+
+import type { Speech } from '@/types/question.types';
+
+import { usePaused } from './useLock';
+import { useSpeaker } from './useSpeaker';
+
+/** A beat to look at the new screen before the voice starts. */
+const PROMPT_DELAY_MS = 300;
+
+/** Says the lines when they appear, and again after a pause. `speaking` is the line being said. */
+export function usePrompt(lines: Speech[]) {
+  const speaker = useSpeaker();
+  const isPaused = usePaused();
+  const [speaking, setSpeaking] = useState<number | null>(null);
+  const turns = useRef(0);
+
+  function replay() {
+    const turn = ++turns.current;
+    void speaker.speak(lines, setSpeaking).then(() => turn === turns.current && setSpeaking(null));
+  }
+
+  const play = useEffectEvent(replay);
+  useEffect(() => {
+    if (isPaused) return undefined;
+    const timer = setTimeout(() => play(), PROMPT_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [isPaused]);
+
+  return { speaking, replay };
+}
