@@ -15,14 +15,14 @@ export interface PlanInput extends Supply, History {
   missed: readonly Subskill[];
 }
 
-export interface PlannedItem {
+export type PlannedItem = {
   /** Null for an item that is not in the plan yet. */
   id: string | null;
   activityId: string;
   areaKey: AreaKey;
   priority: number;
   reason: PlanReason;
-}
+};
 
 /** The areas that a plan covers, in the plan's order. */
 export function plannedAreas(history: History, schoolYear: SchoolYear): AreaStanding[] {
