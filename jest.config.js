@@ -1,5 +1,5 @@
 const ESM_PACKAGES =
-  'uuid|@shopify|(jest-)?react-native|@react-native|expo|@expo|@react-navigation|standard-navigation';
+  'uuid|p-map|p-retry|is-network-error|@shopify|(jest-)?react-native|@react-native|expo|@expo|@react-navigation|standard-navigation';
 
 const shared = {
   moduleNameMapper: {

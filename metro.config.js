@@ -10,4 +10,9 @@ config.resolver.blockList = [
   /[\\/]content[\\/]media[\\/]/,
 ].flat();
 
+// A module runs when it is first used, not at start-up.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
 module.exports = config;

@@ -13,6 +13,17 @@ export const common = {
   goneHint: 'Pode ter sido excluído ou ainda não ter chegado pela internet. Volte para o início.',
   showTyped: 'Mostrar o que digitei',
   hideTyped: 'Esconder o que digitei',
+  discard: { title: 'Sair sem salvar?', confirm: 'Sair sem salvar' },
+  settings: {
+    title: 'O aplicativo não está configurado',
+    missing:
+      'Falta o endereço do servidor. Quem instalou precisa definir EXPO_PUBLIC_SUPABASE_URL e EXPO_PUBLIC_SUPABASE_PUBLISHABLE_KEY.',
+    insecure:
+      'O endereço do servidor não é seguro, por isso nada foi enviado. EXPO_PUBLIC_SUPABASE_URL precisa começar com https.',
+  },
+  nameMissing: 'Digite um nome.',
+  nameTooLong: 'Use até {{limit}} letras. Este nome tem {{length}}.',
+  deleteQuestion: 'Excluir {{name}}?',
   levelOf: 'Nível {{level}} · {{name}}',
   notAssessed: 'não avaliado',
   years: { pre: 'Pré-escola', y1: '1º ano', y2: '2º ano', y3: '3º ano' },

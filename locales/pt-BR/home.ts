@@ -1,1 +1,20 @@
-export const home = {} as const;
+export const home = {
+  welcome: {
+    pitch: 'Ajuda grátis para aprender a ler e escrever, da pré-escola ao 3º ano.',
+    quiz: 'A criança responde brincando',
+    report: 'Você vê o que ela já sabe',
+    plan: 'Ela ganha atividades sob medida',
+    signUp: 'Criar conta grátis',
+    signIn: 'Já tenho conta',
+  },
+  tabs: { home: 'Início', settings: 'Ajustes' },
+  greeting: 'Olá, {{name}}!',
+  empty: 'Adicione sua primeira criança',
+  emptyHint: 'Basta um apelido e o ano da escola.',
+  notLoaded: 'Ainda não conseguimos buscar suas crianças',
+  notLoadedHint: 'Elas aparecem assim que a internet voltar.',
+  addChild: 'Adicionar criança',
+  children: 'Suas crianças',
+  lastActivity: 'Última atividade em {{day}}',
+  noActivity: 'Nenhuma atividade ainda',
+} as const;

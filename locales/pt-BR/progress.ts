@@ -1,1 +1,16 @@
-export const progress = {} as const;
+export const progress = {
+  title: 'Progresso',
+  empty: 'O progresso aparece depois do primeiro diagnóstico',
+  levels: 'Níveis ao longo do ano',
+  legend: 'Ponto cheio: diagnóstico. Ponto vazio: subiu de nível com as atividades.',
+  point: 'nível {{level}} em {{day}}',
+  today: 'hoje',
+  assessments: 'Diagnósticos',
+  next: 'Próxima reavaliação',
+  nextFrom: 'A partir de {{day}}',
+  first: 'Primeiro diagnóstico',
+  again: 'Reavaliação',
+  done: 'Atividades feitas',
+  activity: 'Atividade',
+  result: '{{day}} · {{area}} · {{score}}%',
+} as const;

@@ -1,0 +1,22 @@
+// Everything that start-up does not need. Metro splits it off on web, and runs each module on first use.
+export { ForgotPasswordScreen } from './auth/ForgotPasswordScreen';
+export { LegalScreen } from './auth/LegalScreen';
+export { SignInScreen } from './auth/SignInScreen';
+export { SignUpScreen } from './auth/SignUpScreen';
+export { ActivitySetupScreen } from './child/ActivitySetupScreen';
+export { ChildFormScreen } from './child/ChildFormScreen';
+export { ChildOverviewScreen } from './child/ChildOverviewScreen';
+export { DiagnosticSetupScreen } from './child/DiagnosticSetupScreen';
+export { PlanScreen } from './child/PlanScreen';
+export { PrintableScreen } from './child/PrintableScreen';
+export { ProgressScreen } from './child/ProgressScreen';
+export { ReportScreen } from './child/ReportScreen';
+export { ClassDetailScreen } from './classes/ClassDetailScreen';
+export { ClassFormScreen } from './classes/ClassFormScreen';
+export { ChildModeScreen } from './play/ChildModeScreen';
+export { AccountScreen } from './settings/AccountScreen';
+export { ChangePinScreen } from './settings/ChangePinScreen';
+export { DeleteAccountScreen } from './settings/DeleteAccountScreen';
+export { VoiceScreen } from './settings/VoiceScreen';
+export { ClassesScreen } from './tabs/ClassesScreen';
+export { SettingsScreen } from './tabs/SettingsScreen';

@@ -1,0 +1,7 @@
+import '@/utils/i18n';
+
+import { registerRootComponent } from 'expo';
+
+import { Root } from '@/app/Root';
+
+registerRootComponent(Root);
