@@ -1,1 +1,38 @@
-export const sync = {} as const;
+export const sync = {
+  notSaved: 'Não foi possível salvar',
+  reasons: {
+    diskFull: 'O aparelho está sem espaço. Libere espaço e tente de novo.',
+    newerData: 'Atualize o $t(appName) para abrir os dados deste aparelho.',
+    unreadable: 'Conecte-se à internet e tente de novo.',
+    closed: 'Entre na sua conta de novo.',
+    gone: 'Isto foi excluído em outro aparelho.',
+    expired: 'Este diagnóstico passou de 14 dias. Comece um novo.',
+    unanswered: 'Ainda faltam respostas neste diagnóstico.',
+  },
+  refused: {
+    title: 'Uma alteração foi desfeita',
+    message: 'Sua conta não tem permissão para fazê-la.',
+  },
+  invalid: {
+    title: 'Uma alteração não foi aceita',
+    message: 'Ela continua guardada só neste aparelho.',
+  },
+  status: {
+    sending: 'Enviando…',
+    waiting: 'Guardado neste aparelho',
+    offline: 'Sem internet',
+    failed: 'Não foi possível sincronizar agora',
+    diskFull: 'O aparelho está sem espaço. Libere espaço para sincronizar.',
+    newerData: '$t(sync.reasons.newerData)',
+    setAside: 'Há alterações que não foram aceitas',
+  },
+  stillToSend: 'Falta enviar: {{what}}.',
+  keepUsing: 'Você pode usar o que já está no aparelho.',
+  tryNow: 'Sincronizar agora',
+  answers_one: '{{count}} resposta',
+  answers_other: '{{count}} respostas',
+  activities_one: '{{count}} atividade',
+  activities_other: '{{count}} atividades',
+  others_one: '{{count}} alteração',
+  others_other: '{{count}} alterações',
+} as const;
