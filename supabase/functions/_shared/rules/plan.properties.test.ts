@@ -8,7 +8,7 @@ import { ACTIVITY_TYPES, AREA_KEYS, LEVELS, SCHOOL_YEARS, SUBSKILLS } from '../v
 import { eligibleActivities, nextEligibleDate } from './eligibility';
 import { isOpen } from './history';
 import { areasFor, scoreAreas } from './levels';
-import { buildPlan, plannedAreas } from './plan';
+import { buildPlan, isPlanOutdated, plannedAreas } from './plan';
 
 const HOUR = 60 * 60 * 1000;
 const pick = (list, random) => list[Math.floor(random() * list.length)];
@@ -130,6 +130,7 @@ test('planning again changes nothing, in whatever order the rows are read', () =
       missed: saved.missed.toReversed(),
     });
     expect(outline(again)).toBe(outline(saved.planItems.filter(isOpen)));
+    expect(isPlanOutdated(saved)).toBe(false);
   });
 });
 

@@ -1,11 +1,11 @@
 import type { AreaKey, PlanReason, SchoolYear, Subskill } from '../vocabulary.ts';
 import { eligibleActivities, type Supply } from './eligibility.ts';
-import type { History, PastItem } from './history.ts';
+import { type History, isOpen, type PastItem } from './history.ts';
 import { areasFor, isWeak, orderByNeed } from './levels.ts';
 import { chooseActivities, inTeachingOrder, reasonFor } from './ranking.ts';
 import { type AreaStanding, areaStandings } from './workingLevel.ts';
 
-const PLAN_PLACES = 12;
+export const PLAN_PLACES = 12;
 const WEAK_AREA_PLACES = 4;
 const STRONG_AREA_PLACES = 1;
 
@@ -86,4 +86,10 @@ export function buildPlan(input: PlanInput): PlannedItem[] {
     reason,
     priority: index + 1,
   }));
+}
+
+/** Whether planning again would add or drop an item, as when a rested activity has come back. */
+export function isPlanOutdated(input: Omit<PlanInput, 'missed'>): boolean {
+  const plan = buildPlan({ ...input, missed: [] });
+  return plan.length !== input.planItems.filter(isOpen).length || plan.some(({ id }) => id === null);
 }

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { areaStandings, levelHistory } from './workingLevel';
+import { areaStandings, levelHistory, scoresToRise } from './workingLevel';
 
 const day = (n) => new Date(Date.UTC(2027, 1, n)).toISOString();
 
@@ -89,4 +89,17 @@ test('each score raises the level exactly when it ends a good three, whatever th
     ),
     { seed: 16, numRuns: 3000 },
   );
+});
+
+test.each([
+  [[], 3],
+  [[85], 2],
+  [[60], 3],
+  [[85, 90], 1],
+  [[100, 60], 1],
+  [[90, 20, 80], 2],
+])('after %j, %d more scores of 80 raise the level', (scores, count) => {
+  const levelAfter = (more) => standingOf([assessed(2)], scored([...scores, ...Array(more).fill(80)])).level;
+  expect(scoresToRise(standingOf([assessed(2)], scored(scores)))).toBe(count);
+  expect([levelAfter(count - 1), levelAfter(count)]).toEqual([2, 3]);
 });

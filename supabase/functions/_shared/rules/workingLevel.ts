@@ -22,11 +22,15 @@ export interface LevelPoint {
   cause: 'assessment' | 'practice';
 }
 
+function averageOf(scores: readonly number[]): number {
+  return scores.reduce((sum, each) => sum + each, 0) / scores.length;
+}
+
 function afterScore(standing: AreaStanding, { score, at }: { score: number; at: string }): AreaStanding {
   const recentScores = [...standing.recentScores, score].slice(-SCORES_TO_JUDGE);
   if (recentScores.length < SCORES_TO_JUDGE) return { ...standing, recentScores };
 
-  const average = recentScores.reduce((sum, each) => sum + each) / SCORES_TO_JUDGE;
+  const average = averageOf(recentScores);
   const level = LEVELS.find((each) => each > standing.level);
   if (level && average >= RISING_AVERAGE) {
     return {
@@ -88,4 +92,12 @@ export function levelHistory(history: History): LevelPoint[] {
       rises.map((rise): LevelPoint => ({ areaKey, ...rise, cause: 'practice' })),
     ),
   ]);
+}
+
+/** How many more scores of 80 or above are sure to raise the level. */
+export function scoresToRise({ recentScores }: AreaStanding): number {
+  const banked = [2, 1].find(
+    (count) => recentScores.length >= count && averageOf(recentScores.slice(-count)) >= RISING_AVERAGE,
+  );
+  return SCORES_TO_JUDGE - (banked ?? 0);
 }
