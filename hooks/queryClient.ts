@@ -3,7 +3,7 @@ import { QueryClient } from '@tanstack/react-query';
 import { useChildMode } from '@/core/childMode';
 import { useSession } from '@/core/session';
 import { catalogRevision, holdCatalog } from '@/services/catalog.service';
-import { countUnsynced, recordsRevision, syncSoon, syncState } from '@/services/records.service';
+import { recordsRevision, syncSoon, syncState } from '@/services/records.service';
 
 // Queries read the device, so they need no network, and go stale only when a service says so.
 export const queryClient = new QueryClient({
@@ -53,5 +53,5 @@ useSession.subscribe((session, before) => {
 useChildMode.subscribe(({ task }, before) => {
   holdCatalog(task !== null);
   // A paused quiz may go on at another device.
-  if (before.task && !task && countUnsynced() > 0) syncSoon();
+  if (before.task && !task && syncState.getState().waiting > 0) syncSoon();
 });

@@ -17,12 +17,15 @@ function syncNow(): void {
 }
 
 export function useSyncStatus() {
-  return { ...useShownState(), syncNow };
+  const state = useShownState();
+  return { ...state, hasFailed: state.problem !== null, syncNow };
 }
+
+type PlanRequestState = 'idle' | 'working' | 'offline' | 'failed';
 
 export function usePlanRequest(childId: string) {
   const { mutate } = useRequestPlan();
-  const state = useShownState(({ childrenAwaitingPlan, problem, setAside, isSyncing }) => {
+  const state = useShownState(({ childrenAwaitingPlan, problem, setAside, isSyncing }): PlanRequestState => {
     if (!childrenAwaitingPlan.includes(childId)) return 'idle';
     if (problem === 'offline') return 'offline';
     return problem || (setAside > 0 && !isSyncing) ? 'failed' : 'working';

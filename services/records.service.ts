@@ -36,7 +36,8 @@ export const syncState = createStore<SyncState>(() => ({
   firstPullDone: false,
   isSyncing: false,
   problem: null,
-  waiting: { answers: 0, activities: 0, others: 0 },
+  waiting: 0,
+  waitingByKind: { answers: 0, activities: 0, others: 0 },
   setAside: 0,
   childrenAwaitingPlan: [],
 }));
@@ -71,7 +72,7 @@ export async function openRecords(
     addNetworkStateListener(({ isConnected }) => isConnected && syncAtOnce()),
     // On leaving too, since the app may not be opened again for days.
     AppState.addEventListener('change', (state) => {
-      if (state === 'active' || countUnsynced() > 0) syncAtOnce();
+      if (state === 'active' || syncState.getState().waiting > 0) syncAtOnce();
     }),
     watchOtherTabs(keyPrefix, () => void engine.load()),
   ];
@@ -130,10 +131,4 @@ export async function wipeRecords(accountId: string): Promise<void> {
   const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(keysOf(accountId).account));
   if (keys.length > 0) await AsyncStorage.multiRemove(keys);
   await forgetExports();
-}
-
-/** How many changes would be lost by a wipe. */
-export function countUnsynced(): number {
-  const { answers, activities, others } = syncState.getState().waiting;
-  return answers + activities + others;
 }

@@ -59,7 +59,9 @@ export interface SyncState {
   isSyncing: boolean;
   /** Why the last sync did not end well. */
   problem: SyncProblem | null;
-  waiting: { answers: number; activities: number; others: number };
+  /** How many changes a wipe would lose. */
+  waiting: number;
+  waitingByKind: { answers: number; activities: number; others: number };
   /** How many of the waiting changes the server found invalid. */
   setAside: number;
   childrenAwaitingPlan: string[];

@@ -14,9 +14,9 @@ const KINDS = ['answers', 'activities', 'others'] as const;
 export function SyncStatus() {
   const { t } = useTranslation();
   const palette = usePalette();
-  const { waiting, problem, setAside, isSyncing, firstPullDone, syncNow } = useSyncStatus();
-  const what = KINDS.filter((kind) => waiting[kind] > 0)
-    .map((kind) => t(`sync.${kind}`, { count: waiting[kind] }))
+  const { waitingByKind, problem, setAside, isSyncing, firstPullDone, syncNow } = useSyncStatus();
+  const what = KINDS.filter((kind) => waitingByKind[kind] > 0)
+    .map((kind) => t(`sync.${kind}`, { count: waitingByKind[kind] }))
     .join(', ');
   if (!what && !problem) return null;
 

@@ -31,7 +31,7 @@ function problemOf(error: unknown): SyncProblem {
   return isUnreachable(error) ? 'offline' : 'failed';
 }
 
-function countWaiting(queue: QueuedChange[]): SyncState['waiting'] {
+function countWaiting(queue: QueuedChange[]): Pick<SyncState, 'waiting' | 'waitingByKind'> {
   const answers = new Set<string>();
   const activities = new Set<string>();
   let others = 0;
@@ -40,7 +40,10 @@ function countWaiting(queue: QueuedChange[]): SyncState['waiting'] {
     else if (change.kind === 'planItem') activities.add(change.item.id);
     else if (change.kind !== 'planRequest') others += 1;
   }
-  return { answers: answers.size, activities: activities.size, others };
+  return {
+    waiting: answers.size + activities.size + others,
+    waitingByKind: { answers: answers.size, activities: activities.size, others },
+  };
 }
 
 /** One account's records and their sync. It has no timer, clock, storage or client of its own. */
@@ -59,7 +62,7 @@ export function createEngine(surroundings: Surroundings) {
     surroundings.onRecordsChanged();
     report({
       firstPullDone: index.cursor !== null,
-      waiting: countWaiting(queue),
+      ...countWaiting(queue),
       setAside: queue.filter(rounds.isSetAside).length,
       childrenAwaitingPlan: childrenAwaitingPlan(queue),
     });
