@@ -64,6 +64,8 @@ export function saySyllablesOf(text: string): Speech[] {
   return word(text).syllables.map(sayAlone);
 }
 
+export const sayVowel = (sound: Sound): Speech => sayAlone({ text: sound, sounds: [sound], shape: 'V' });
+
 const LETTER_NAMES = `Á BÊ CÊ DÊ É É-fe GÊ a-GÁ Í JÓ-ta CÁ É-le Ê-me Ê-ne Ó PÊ QUÊ ÉR-re ÉS-se TÊ Ú VÊ
   DÁ-blio XIS ÍP-si-lon ZÊ`.split(/\s+/);
 

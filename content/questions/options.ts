@@ -36,3 +36,9 @@ export function silentPicture(text: string, suggests?: Mistake): Option {
 export function printed(text: string, suggests?: Mistake): Option {
   return { value: text, text, ...(suggests && { suggests }) };
 }
+
+/** "pato rato | galo dado": the right options, then the wrong ones. */
+export function splitCards(cards: string) {
+  const [right = '', wrong = ''] = cards.split('|');
+  return { right: listOf(right), wrong: listOf(wrong) };
+}
