@@ -48,7 +48,9 @@ function isUnrelated(steps: Step[]): boolean {
   for (const { kind, expected, written } of steps) {
     const size = Math.max(expected.length, written.length);
     letters += size;
-    alike += size * LIKENESS[kind];
+    // A sound dropped in speech excuses a gap, but is no sign that the words are the same.
+    const isGap = kind !== 'segmentation' && (expected === '' || written === '');
+    alike += size * LIKENESS[kind] * (isGap ? 0.25 : 1);
   }
   return alike / letters < likenessNeeded(steps);
 }

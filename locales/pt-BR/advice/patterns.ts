@@ -1,0 +1,31 @@
+import type { MistakeKind } from '@/types/question.types';
+
+/** What to do about a mistake that repeats, at home or in class. */
+export const patterns = {
+  multipleSpellings: 'A criança ouviu bem o som. Falta a regra, ou guardar como a palavra se escreve.',
+  speechBased: 'A fala não está errada. Mostre que às vezes falamos de um jeito e escrevemos de outro.',
+  omission: 'Falem a palavra devagar, com o dedo embaixo, procurando o som que ficou de fora.',
+  addition: 'Releiam com o dedo, letra por letra, procurando a que sobrou.',
+  inversion: 'Falem devagar: que som vem primeiro? E depois? Ponham as letras nessa ordem.',
+  voicing: 'A boca faz o mesmo movimento nos dois sons. Com a mão na garganta, sintam qual treme.',
+  similarLetters: 'É comum enquanto se aprende. Treine uma letra por vez, dizendo como ela é traçada.',
+  segmentation: 'Na fala, as palavras vêm grudadas. Contem as palavras nos dedos antes de escrever.',
+  amAo: 'Procurem a sílaba forte: se é a última, quase sempre vai ÃO.',
+  overcorrection: 'É sinal de que a criança pensa nas regras. Mostre em quais palavras a regra não vale.',
+  accent: 'Leiam a palavra com e sem o acento, para ouvir a diferença.',
+  meaningNotSound: 'A criança pensa na coisa, e não no nome dela. De olhos fechados, escutem só as palavras.',
+  wrongPosition: 'Marquem começo, meio e fim com três tampinhas e apontem onde o som está.',
+  partialSound: 'Repitam as duas palavras devagar e comparem o pedaço inteiro.',
+  unchangedWord: 'Mostre a mudança com tampinhas: uma sai, outra entra.',
+  countedMore: 'Ponham uma tampinha para cada pedaço falado, e só depois contem.',
+  countedFewer: 'Falem mais devagar, com uma tampinha para cada pedaço, e só depois contem.',
+  notWriting: 'Comparem com as letras do nome da criança: o que serve para escrever?',
+  otherLetterValue: 'Mostre que as letras vizinhas decidem o som, como em CASA e CEBOLA.',
+  vowelSwap: 'Diante do espelho, digam as vogais e vejam como a boca muda.',
+  readStartOnly: 'A criança parece adivinhar o resto. Tampe a palavra e mostre uma sílaba por vez.',
+  readEndOnly: 'Ponha o dedo na primeira letra e leiam dali até o fim.',
+  matchedOneWord: 'Antes de responder, peça que a criança repita a ideia inteira do jeito dela.',
+  wrongDetail: 'Repitam a pergunta e voltem ao trecho para conferir.',
+  detailForWhole: 'Pergunte: o texto todo fala disso, ou só um pedacinho?',
+  notInText: 'Pergunte sempre: que parte da história mostra isso?',
+} as const satisfies Record<Exclude<MistakeKind, 'other'>, string>;
