@@ -1,4 +1,5 @@
-import { cleanCode, cleanDisplayName, cleanEmail } from '@/domain/credentials';
+import { cleanCode, cleanEmail } from '@/domain/credentials';
+import { cleanName } from '@/domain/names';
 import { authRequests, failureOf } from '@/services/auth.service';
 import { newVisitor } from '@/services/supabase.service';
 import type { CodePurpose, Credentials, Registration } from '@/types/auth.types';
@@ -20,7 +21,7 @@ export async function signUp({ email, password, role, displayName }: Registratio
     email: cleanEmail(email),
     password,
     role,
-    displayName: cleanDisplayName(displayName),
+    displayName: cleanName(displayName),
   };
   await adoptSession(await authRequests.signUp(await newVisitor(), registration, t('legal.version')));
 }

@@ -1,4 +1,5 @@
 import type { Session } from '@supabase/supabase-js';
+import { AppState } from 'react-native';
 import { create } from 'zustand';
 
 import {
@@ -74,7 +75,7 @@ export async function eraseFromDevice(accountId: string, notice: SessionState['n
 }
 
 /** An account with no session here cannot learn of its deletion through sync, so the device asks. */
-export async function eraseDeletedAccounts(): Promise<void> {
+async function eraseDeletedAccounts(): Promise<void> {
   try {
     for (const accountId of await accountIdsOnDevice()) {
       if (!isCurrent(accountId) && (await authRequests.isAccountGone(await newVisitor(), accountId))) {
@@ -102,6 +103,9 @@ export async function restoreSession(): Promise<void> {
     showSignedOut(identity && 'expired');
   }
   void eraseDeletedAccounts();
+  AppState.addEventListener('change', (state) => {
+    if (state === 'active') void eraseDeletedAccounts();
+  });
 }
 
 /** Makes a session that Auth has just granted the device's own. */

@@ -2,16 +2,16 @@ import { validate as isEmail } from 'email-validator';
 
 import { t } from '@/utils/i18n';
 
+import { NAME_LIMITS, nameProblem } from './names';
+
 // Each check gives true or the message to show, as react-hook-form expects.
 
 export const PASSWORD_MIN_LENGTH = 8;
 /** Auth hashes with bcrypt, and refuses anything longer. */
 const PASSWORD_MAX_BYTES = 72;
-const DISPLAY_NAME_MAX_LENGTH = 60;
 
 export const cleanEmail = (typed: string) => typed.trim().toLowerCase();
 export const cleanCode = (typed: string) => typed.replace(/[\s.-]/g, '');
-export const cleanDisplayName = (typed: string) => typed.normalize().trim().replace(/\s+/g, ' ');
 
 export function checkEmail(typed: string): true | string {
   if (!typed.trim()) return t('auth.invalid.emailMissing');
@@ -34,7 +34,5 @@ export function checkCode(typed: string): true | string {
 }
 
 export function checkDisplayName(typed: string): true | string {
-  const { length } = [...cleanDisplayName(typed)];
-  if (length === 0) return t('auth.invalid.nameMissing');
-  return length <= DISPLAY_NAME_MAX_LENGTH || t('auth.invalid.nameLong', { max: DISPLAY_NAME_MAX_LENGTH });
+  return nameProblem(typed, NAME_LIMITS.displayName) ?? true;
 }

@@ -51,8 +51,6 @@ export const auth = {
     deletedElsewhere: 'Foi pedida a exclusão da conta. Os dados dela saíram deste aparelho.',
   },
   invalid: {
-    nameMissing: 'Digite o seu nome.',
-    nameLong: 'Use um nome de até {{max}} letras.',
     emailMissing: 'Digite o seu e-mail.',
     passwordMissing: 'Digite a sua senha.',
     passwordShort: 'A senha precisa de pelo menos {{min}} letras ou números.',

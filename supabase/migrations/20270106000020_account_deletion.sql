@@ -31,8 +31,7 @@ begin
     for update skip locked
   loop
     begin
-      -- These two have no foreign key to the user. Everything else cascades.
-      delete from auth.refresh_tokens where refresh_tokens.user_id = account_id::text;
+      -- This has no foreign key to the user. Everything else but the audit trail cascades.
       delete from auth.flow_state where flow_state.user_id = account_id;
       delete from auth.users where users.id = account_id;
       erased_ids := erased_ids || account_id::text;
