@@ -1,5 +1,6 @@
 import { create } from 'zustand';
 
+import { type ActivityRun, NEW_RUN } from '@/domain/activityRun';
 import { deviceValue } from '@/services/deviceValue.service';
 
 import { restorePinTries } from './pin';
@@ -15,6 +16,7 @@ interface Stay {
   task: ChildTask | null;
   /** The unscored steps (greeting, rest, practice) already behind the child, so a restart repeats none. */
   passed: string[];
+  run: ActivityRun;
 }
 
 interface ChildModeState extends Stay {
@@ -23,10 +25,11 @@ interface ChildModeState extends Stay {
   exit: { childId: string; to: ExitTarget } | null;
   enter: (task: ChildTask) => void;
   pass: (steps: string[]) => void;
+  keepRun: (change: (run: ActivityRun) => ActivityRun) => void;
   leave: (to: ExitTarget) => void;
 }
 
-const NO_STAY: Stay = { task: null, passed: [] };
+const NO_STAY: Stay = { task: null, passed: [], run: NEW_RUN };
 const storedStay = deviceValue('childMode', NO_STAY);
 
 export const useChildMode = create<ChildModeState>((set, get) => {
@@ -38,10 +41,14 @@ export const useChildMode = create<ChildModeState>((set, get) => {
     ...NO_STAY,
     accountId: null,
     exit: null,
-    enter: (task) => keep({ task, passed: [] }),
+    enter: (task) => keep({ ...NO_STAY, task }),
     pass(steps) {
-      const { task, passed } = get();
-      if (task) keep({ task, passed: [...passed, ...steps] });
+      const { task, passed, run } = get();
+      if (task) keep({ task, passed: [...passed, ...steps], run });
+    },
+    keepRun(change) {
+      const { task, passed, run } = get();
+      if (task) keep({ task, passed, run: change(run) });
     },
     leave(to) {
       const { task } = get();

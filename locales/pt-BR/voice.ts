@@ -44,6 +44,9 @@ export const voice = {
     activityDone: 'Você terminou a atividade! Parabéns! Agora, chame um adulto.',
     traceHow: 'Comece na bolinha verde e siga o caminho com o dedo.',
     turnPage: 'Toque no botão verde para virar a página.',
+    showAnswer: 'Olhe, a resposta é assim. Toque no botão verde para continuar.',
+    readText: 'Leia com calma. Depois, toque no botão verde.',
+    toQuestions: 'Toque no botão verde para ver as perguntas.',
     singAlong: 'Agora, cante junto com a música!',
   },
 } as const;

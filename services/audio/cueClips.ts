@@ -13,6 +13,7 @@ import needAdult from '@/assets/cues/needAdult.mp3';
 import paused from '@/assets/cues/paused.mp3';
 import pickMany from '@/assets/cues/pickMany.mp3';
 import pickOne from '@/assets/cues/pickOne.mp3';
+import readText from '@/assets/cues/readText.mp3';
 import restBreathe from '@/assets/cues/restBreathe.mp3';
 import restClap from '@/assets/cues/restClap.mp3';
 import restStretch from '@/assets/cues/restStretch.mp3';
@@ -20,7 +21,9 @@ import restWings from '@/assets/cues/restWings.mp3';
 import review from '@/assets/cues/review.mp3';
 import right from '@/assets/cues/right.mp3';
 import sample from '@/assets/cues/sample.mp3';
+import showAnswer from '@/assets/cues/showAnswer.mp3';
 import singAlong from '@/assets/cues/singAlong.mp3';
+import toQuestions from '@/assets/cues/toQuestions.mp3';
 import traceHow from '@/assets/cues/traceHow.mp3';
 import tryAgain from '@/assets/cues/tryAgain.mp3';
 import turnPage from '@/assets/cues/turnPage.mp3';
@@ -47,6 +50,7 @@ export const CUE_CLIPS: Record<Cue, SoundSource> = {
   paused,
   pickMany,
   pickOne,
+  readText,
   restBreathe,
   restClap,
   restStretch,
@@ -54,7 +58,9 @@ export const CUE_CLIPS: Record<Cue, SoundSource> = {
   review,
   right,
   sample,
+  showAnswer,
   singAlong,
+  toQuestions,
   traceHow,
   tryAgain,
   turnPage,
