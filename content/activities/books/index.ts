@@ -1,3 +1,5 @@
 import type { AuthoredActivity } from '@/types/activity.types';
 
-export const books: AuthoredActivity[] = [];
+import { walkingHat } from './walkingHat';
+
+export const books: AuthoredActivity[] = [walkingHat];

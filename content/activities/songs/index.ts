@@ -1,3 +1,5 @@
 import type { AuthoredActivity } from '@/types/activity.types';
 
-export const songs: AuthoredActivity[] = [];
+import { animalTrain } from './animalTrain';
+
+export const songs: AuthoredActivity[] = [animalTrain];

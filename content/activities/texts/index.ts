@@ -1,3 +1,5 @@
 import type { AuthoredActivity } from '@/types/activity.types';
 
-export const texts: AuthoredActivity[] = [];
+import { noteFromDad } from './noteFromDad';
+
+export const texts: AuthoredActivity[] = [noteFromDad];
