@@ -15,6 +15,10 @@ const distance = (a: Point, b: Point) => Math.hypot(a.x - b.x, a.y - b.y);
 const lengthOf = (points: Point[]) =>
   points.reduce((sum, point, index) => sum + distance(point, points[index - 1] ?? point), 0);
 
+/** The finger came down and hardly moved. */
+export const isTouch = (points: Point[]) =>
+  points.every((point) => distance(point, points[0] ?? point) < STEP);
+
 export function pointsAlong(path: string): Point[] {
   const curve = new svgPathProperties(path);
   const length = curve.getTotalLength();
@@ -23,7 +27,9 @@ export function pointsAlong(path: string): Point[] {
 }
 
 export function pathThrough(points: Point[]): string {
-  return `M${points.map(({ x, y }) => `${x.toFixed(1)} ${y.toFixed(1)}`).join('L')}`;
+  // The ink under the finger is drawn on the UI thread.
+  'worklet';
+  return points.map(({ x, y }, index) => `${index ? 'L' : 'M'}${x.toFixed(1)} ${y.toFixed(1)}`).join('');
 }
 
 /** Even steps, whether the finger crawled or a slow phone saw only a few of its positions. */

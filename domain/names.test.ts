@@ -1,0 +1,19 @@
+import { cleanName, nameProblem } from './names';
+
+test.each([
+  '  João  Pedro ',
+  'João\u00a0Pedro',
+  'Joa\u0303o Pedro',
+  '\u200bJoão\tPedro\n',
+  '\ufeffJoão Pedro',
+])('%j is the same name as when typed cleanly', (typed) => expect(cleanName(typed)).toBe('João Pedro'));
+
+test.each(['', '   ', '\u200b', '\u0000\n'])('%j is no name', (typed) => {
+  expect(nameProblem(typed, 30)).toBe('Digite um nome.');
+});
+
+test('the limit counts what the database counts', () => {
+  expect(nameProblem('🦊'.repeat(30), 30)).toBeUndefined();
+  expect(nameProblem(` ${'e\u0301'.repeat(30)} `, 30)).toBeUndefined();
+  expect(nameProblem('a'.repeat(31), 30)).toBe('Use até 30 letras. Este nome tem 31.');
+});
