@@ -5,7 +5,7 @@ import { deviceValue } from '@/services/deviceValue.service';
 
 import { restorePinTries } from './pin';
 
-type ChildTask =
+export type ChildTask =
   | { kind: 'diagnostic'; childId: string; assessmentId: string }
   | { kind: 'activity'; childId: string; planItemId: string };
 

@@ -4,6 +4,8 @@ import { pinWaitMs } from '@/domain/pinWait';
 import { deviceValue } from '@/services/deviceValue.service';
 import { matchesPin } from '@/services/pin.service';
 
+export { hashPin } from '@/services/pin.service';
+
 interface PinTries {
   failures: number;
   /** No PIN is accepted before this time. */

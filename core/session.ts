@@ -17,7 +17,7 @@ import {
 import { closeRecords, openRecords, wipeRecords } from '@/services/records.service';
 import { connectAccount, disconnectAccount, hasStoredSession, newVisitor } from '@/services/supabase.service';
 import { isSecureUrl } from '@/services/transport.service';
-import type { AuthFailure, Identity } from '@/types/auth.types';
+import type { Identity } from '@/types/auth.types';
 import { settings } from '@/utils/settings';
 
 interface SessionState {
@@ -140,13 +140,8 @@ export async function reauthenticate(password: string) {
   }
 }
 
-/** Asks the server whether this is the signed-in adult's password. Never rejects. */
-export async function verifyPassword(password: string): Promise<'ok' | AuthFailure> {
-  try {
-    const { visitor } = await reauthenticate(password);
-    void visitor.auth.signOut({ scope: 'local' });
-    return 'ok';
-  } catch (error) {
-    return failureOf(error);
-  }
+/** Rejects unless the server says that this is the signed-in adult's password. */
+export async function confirmPassword(password: string): Promise<void> {
+  const { visitor } = await reauthenticate(password);
+  void visitor.auth.signOut({ scope: 'local' });
 }

@@ -19,7 +19,7 @@ export function stopAllSound(): void {
   playing?.abort();
 }
 
-AppState.addEventListener('change', (state) => state === 'background' && stopAllSound());
+AppState.addEventListener('change', (state) => state !== 'active' && stopAllSound());
 
 export function createSpeaker(voice: Voice, uris: Record<MediaRef, string>) {
   const cueClips: Record<string, SoundSource> = CUE_CLIPS;

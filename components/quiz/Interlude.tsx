@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ChildWords } from '@/components/common/ChildWords';
 import { Mascot, type MascotPose } from '@/components/common/Mascot';
 import { Words } from '@/components/common/Words';
 import { usePrompt } from '@/hooks/usePrompt';
@@ -14,6 +13,7 @@ import { StageBody } from './ChildStage';
 import { Confetti } from './Confetti';
 import { ListenButton } from './ListenButton';
 import { type GoAction, GoButton } from './StageButtons';
+import { StageWords } from './StageWords';
 
 interface Props {
   title: string;
@@ -52,14 +52,14 @@ export function Interlude({ title, lines, action, pose = 'greet', note, aside, t
           </Bob>
         </View>
         <View style={[isLandscape ? styles.beside : styles.below, { gap: space.m * scale }]}>
-          <ChildWords
+          <StageWords
             role="heading"
             size={(title.length > LONG_TITLE ? 20 : 28) * scale}
             numberOfLines={3}
             style={styles.title}
           >
             {title}
-          </ChildWords>
+          </StageWords>
           {children}
           {!!note && (
             <Words tone="quiet" centered maxFontSizeMultiplier={1.3}>

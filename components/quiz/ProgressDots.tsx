@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ChildWords } from '@/components/common/ChildWords';
 import { useStage } from '@/hooks/useStage';
 import { lightPalette, radius } from '@/utils/tokens';
+
+import { StageWords } from './StageWords';
 
 export interface Progress {
   done: number;
@@ -20,9 +21,9 @@ export function ProgressDots({ done, total, label, banner }: Progress) {
   const { scale } = useStage();
   if (banner) {
     return (
-      <ChildWords size={17 * scale} numberOfLines={1} style={styles.banner}>
+      <StageWords size={17 * scale} numberOfLines={1} style={styles.banner}>
         {banner}
-      </ChildWords>
+      </StageWords>
     );
   }
   const dot = 14 * scale;

@@ -1,16 +1,17 @@
-import { type ComponentProps, type ReactNode, useEffect, useState } from 'react';
+import { type ComponentProps, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { ChildWords } from '@/components/common/ChildWords';
 import { Icon, type IconName } from '@/components/common/Icon';
 import { Tappable } from '@/components/common/Tappable';
 import { FRAME } from '@/domain/layout/stage';
+import { useSettled } from '@/hooks/useSettled';
 import { useStage } from '@/hooks/useStage';
 import { lightPalette, radius } from '@/utils/tokens';
 
 import { Drawing } from './CatalogPicture';
 import { PointingHand } from './PointingHand';
+import { StageWords } from './StageWords';
 
 interface SideProps extends Omit<ComponentProps<typeof Tappable>, 'children'> {
   caption: string;
@@ -30,7 +31,7 @@ export function SideButton({ caption, isOn, pointed, children, ...rest }: SidePr
       {...rest}
     >
       {children}
-      <ChildWords size={13 * scale}>{caption}</ChildWords>
+      <StageWords size={13 * scale}>{caption}</StageWords>
       {pointed && <PointingHand />}
     </Tappable>
   );
@@ -61,17 +62,12 @@ interface GoProps extends GoAction {
   children?: ReactNode;
 }
 
-/** Longer than a child's double tap. */
-const SETTLE_MS = 450;
-
-/** The green button, always in the same place. It ignores the second half of a double tap on the one before. */
+/** The green button, always in the same place. */
 export function GoButton({ label, icon, onPress, disabled, pointed, wordless, children }: GoProps) {
   const { scale, isLandscape } = useStage();
-  const [isSettled, setSettled] = useState(!!disabled);
-  useEffect(() => {
-    const timer = setTimeout(() => setSettled(true), SETTLE_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  // One that waits for an answer cannot be hit by a double tap.
+  const [startedDisabled] = useState(disabled);
+  const isSettled = useSettled() || startedDisabled;
   return (
     <Tappable
       testID="go"
@@ -84,9 +80,9 @@ export function GoButton({ label, icon, onPress, disabled, pointed, wordless, ch
         <Icon name={icon} size={(wordless ? 40 : 28) * scale} tone={disabled ? 'outline' : 'onMint'} />
       )}
       {!wordless && (
-        <ChildWords size={(isLandscape ? 16 : 20) * scale} style={styles.label}>
+        <StageWords size={(isLandscape ? 13 : 20) * scale} style={styles.label}>
           {label}
-        </ChildWords>
+        </StageWords>
       )}
       {pointed && <PointingHand />}
     </Tappable>

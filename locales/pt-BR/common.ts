@@ -13,6 +13,11 @@ export const common = {
   goneHint: 'Pode ter sido excluído ou ainda não ter chegado pela internet. Volte para o início.',
   showTyped: 'Mostrar o que digitei',
   hideTyped: 'Esconder o que digitei',
+  download: {
+    progress: 'Baixando figuras e sons… {{percent}}%',
+    ready: 'Pronto para usar sem internet',
+    diskFull: 'O aparelho está sem espaço. Apague fotos ou vídeos e tente de novo.',
+  },
   discard: { title: 'Sair sem salvar?', confirm: 'Sair sem salvar' },
   settings: {
     title: 'O aplicativo não está configurado',

@@ -1,1 +1,21 @@
-export const pin = {} as const;
+export const pin = {
+  title: 'PIN do adulto',
+  create: 'Crie um PIN de 4 números',
+  createHint: 'A criança só sai das perguntas e atividades com ele. Não conte para ela.',
+  repeat: 'Digite o PIN de novo',
+  repeatHint: 'É só para conferir.',
+  mismatch: 'Os dois não ficaram iguais. Comece de novo.',
+  saved: 'PIN salvo',
+  current: 'Digite o PIN atual',
+  ask: 'Adulto, digite o PIN',
+  toLeave: 'Para sair. As respostas confirmadas ficam guardadas.',
+  toOpen: 'Para abrir a parte do adulto.',
+  wrong: 'PIN errado. Tente de novo.',
+  wait: 'Muitas tentativas. Espere {{time}}.',
+  typed: 'Números digitados: {{typed}} de {{total}}',
+  erase: 'Apagar',
+  forgot: 'Esqueci o PIN',
+  resetHint: 'Digite a senha da sua conta para criar outro PIN. Precisa de internet, e nada é apagado.',
+  remembered: 'Lembrei o PIN',
+  resume: 'Voltar a brincar',
+} as const;

@@ -1,0 +1,3 @@
+export function DiagnosticPlay(_: { childId: string; assessmentId: string }) {
+  return null;
+}
