@@ -3,8 +3,7 @@ import path from 'node:path';
 
 import { loadModule } from 'hunspell-asm';
 
-/** Loads the pt-BR spelling dictionary, and gives a test of whether a text is one of its words. */
-export async function loadDictionary(): Promise<(text: string) => boolean> {
+async function readDictionary(): Promise<(text: string) => boolean> {
   const hunspell = await loadModule();
   // The package is ESM only, so its two data files are read by path.
   const folder = path.dirname(require.resolve('dictionary-pt'));
@@ -12,3 +11,8 @@ export async function loadDictionary(): Promise<(text: string) => boolean> {
   const checker = hunspell.create(mount('index.aff'), mount('index.dic'));
   return (text) => checker.spell(text);
 }
+
+let dictionary: ReturnType<typeof readDictionary> | undefined;
+
+/** Loads the pt-BR spelling dictionary, once, and gives a test of whether a text is one of its words. */
+export const loadDictionary = () => (dictionary ??= readDictionary());

@@ -1,10 +1,9 @@
 import type { ChoiceQuestion, MistakeKind, Option } from '@/types/question.types';
 
+import { wordsIn } from '../checks/texts';
 import { sayText } from '../lexicon/speech';
 import { choice, type Built } from './built';
 import { namedPicture, printed, silentPicture, splitCards } from './options';
-
-export const wordsIn = (text: string): string[] => text.toLowerCase().match(/\p{L}+/gu) ?? [];
 
 /**
  * A wrong card that the text names is a wrong detail, and any other is not in the text.
