@@ -1,4 +1,4 @@
-import { isAssessmentExpired } from '@shared/rules/dayLimits';
+import { assessmentDeadline, isAssessmentExpired } from '@shared/rules/dayLimits';
 import { isOpen } from '@shared/rules/history';
 
 import type {
@@ -50,8 +50,6 @@ export function createChanges(store: RecordStore, onSaved: (urgency: 'now' | 'la
       return result;
     };
   }
-
-  const serverNow = async () => new Date(await store.nextStamp()).toISOString();
 
   async function findAssessment({ childId, assessmentId }: AssessmentRef) {
     return existing((await store.child(childId))?.assessments.find(({ id }) => id === assessmentId));
@@ -116,8 +114,7 @@ export function createChanges(store: RecordStore, onSaved: (urgency: 'now' | 'la
         form,
         itemIds,
         currentIndex: 0,
-        // The later of the two clocks, so that neither the device nor the server ends the 14 days early.
-        startedAt: new Date(Math.max(store.device.now(), await store.nextStamp())).toISOString(),
+        startedAt: (await store.today()).toISOString(),
         completedAt: null,
       };
       await store.enqueue({ kind: 'assessment', childId, assessment });
@@ -140,15 +137,17 @@ export function createChanges(store: RecordStore, onSaved: (urgency: 'now' | 'la
       const assessment = await findAssessment(ref);
       if (assessment.status === 'completed') return;
       if (firstUnanswered(assessment) < assessment.itemIds.length) throw new RecordsError('unanswered');
-      const completedAt = await serverNow();
-      if (isAssessmentExpired(assessment.startedAt, new Date(completedAt))) throw new RecordsError('expired');
+      if (isAssessmentExpired(assessment.startedAt, await store.today())) throw new RecordsError('expired');
+      // A clock that was once far ahead leaves the stamps there, and the server would take this for late.
+      const lastMoment = assessmentDeadline(assessment.startedAt).getTime();
+      const completedAt = new Date(Math.min(await store.nextStamp(), lastMoment)).toISOString();
       await endAssessment(assessment, { status: 'completed', completedAt });
     }),
 
     updatePlanItem: command(async ({ childId, planItemId, status, mode, score, msTaken }: PlanItemUpdate) => {
       const old = existing((await store.child(childId))?.planItems.find(({ id }) => id === planItemId));
       if (old.status === 'done' && status !== 'done') return;
-      const completedAt = isOpen({ status }) ? null : await serverNow();
+      const completedAt = isOpen({ status }) ? null : new Date(await store.nextStamp()).toISOString();
       await store.enqueue({
         kind: 'planItem',
         childId,

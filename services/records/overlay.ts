@@ -7,6 +7,16 @@ export function changesOf<One extends Change>(childId: string, changes: readonly
   return changes.filter((change) => 'childId' in change && change.childId === childId);
 }
 
+export function byChild<One extends Change>(changes: readonly One[]): Map<string, One[]> {
+  const groups = new Map<string, One[]>();
+  for (const change of changes) {
+    if (!('childId' in change)) continue;
+    if (!groups.has(change.childId)) groups.set(change.childId, []);
+    groups.get(change.childId)?.push(change);
+  }
+  return groups;
+}
+
 /** `list` with `entry` in place of `old`, or at the end. */
 function replace<Entry>(list: Entry[], old: Entry | undefined, entry: Entry): Entry[] {
   return old ? list.map((one) => (one === old ? entry : one)) : [...list, entry];

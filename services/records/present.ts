@@ -1,6 +1,7 @@
 import { isAssessmentExpired } from '@shared/rules/dayLimits';
 import { completedAssessments, isOpen, oldestFirst } from '@shared/rules/history';
 import { scoreAreas } from '@shared/rules/levels';
+import { nextItem } from '@shared/rules/nextItem';
 import { AREA_KEYS } from '@shared/vocabulary';
 
 import type { AreaResult, AssessmentRecord, ChildRecord, ChildSummary } from '@/types/records.types';
@@ -66,7 +67,7 @@ export function summarize(record: ChildRecord, now: Date): ChildSummary {
       : null,
     lastActivityAt:
       oldestFirst(planItems.filter(({ status }) => status === 'done')).at(-1)?.completedAt ?? null,
-    nextActivityId: planItems.find(isOpen)?.activityId ?? null,
+    nextActivityId: nextItem(planItems.filter(isOpen), { assessments, planItems })?.activityId ?? null,
   };
 }
 

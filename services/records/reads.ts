@@ -1,12 +1,24 @@
-import type { Account, ChildRecord, Roster } from '@/types/records.types';
+import { shallow } from 'zustand/vanilla/shallow';
 
-import { overlayAccount, overlayClasses, withoutDeletedClass } from './overlay';
+import type { Account, ChildRecord, ChildSummary, Roster } from '@/types/records.types';
+
+import { byChild, overlayAccount, overlayClasses, withoutDeletedClass } from './overlay';
 import { presentRecord, summarize, withoutExpired } from './present';
 import type { RecordStore } from './store';
 
 /** `signedIn` stands in for the account until the first pull. */
 export function createReads(store: RecordStore, signedIn: Omit<Account, 'pinHash'>) {
-  const now = () => new Date(store.device.now());
+  // A class that was assessed offline would otherwise have all its histories read for each list.
+  const remembered = new Map<string, { sources: unknown[]; summary: ChildSummary | null }>();
+
+  async function summaryWith(childId: string, sources: unknown[], today: Date): Promise<ChildSummary | null> {
+    const known = remembered.get(childId);
+    if (known && shallow(known.sources, sources)) return known.summary;
+    const record = await store.child(childId);
+    const summary = record && summarize(record, today);
+    remembered.set(childId, { sources, summary });
+    return summary;
+  }
 
   return {
     async account(): Promise<Account> {
@@ -17,14 +29,13 @@ export function createReads(store: RecordStore, signedIn: Omit<Account, 'pinHash
     /** Reads the history of a child only if a change to it is waiting. */
     async roster(): Promise<Roster> {
       const { index, queue } = await store.contents();
-      const today = now();
+      const today = await store.today();
       const summaries = new Map(index.children.map((child) => [child.id, child]));
-      const changedIds = new Set(queue.flatMap((change) => ('childId' in change ? [change.childId] : [])));
       // One unreadable history leaves that child's stored summary, and the others as they are.
       await Promise.allSettled(
-        [...changedIds].map(async (childId) => {
-          const record = await store.child(childId);
-          if (record) summaries.set(childId, summarize(record, today));
+        [...byChild(queue)].map(async ([childId, changes]) => {
+          const summary = await summaryWith(childId, [summaries.get(childId), ...changes], today);
+          if (summary) summaries.set(childId, summary);
           else summaries.delete(childId);
         }),
       );
@@ -40,7 +51,7 @@ export function createReads(store: RecordStore, signedIn: Omit<Account, 'pinHash
       if (!record) return null;
       const { index, queue } = await store.contents();
       const child = withoutDeletedClass(record.child, overlayClasses(index.classes, queue));
-      return presentRecord({ ...record, child }, now());
+      return presentRecord({ ...record, child }, await store.today());
     },
   };
 }

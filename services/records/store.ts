@@ -44,11 +44,13 @@ export class RecordStore {
   private lastHistory: { childId: string; reading: Promise<ChildRecord | null> } | null = null;
   private lastWrite: Promise<unknown> = Promise.resolve();
   private isClosed = false;
+  private wasEverDamaged = false;
 
   constructor(
     readonly accountId: string,
     readonly device: Device,
     private readonly onChange: (contents: Contents) => void,
+    private readonly onFirstDamage: () => void,
   ) {
     this.keys = keysOf(accountId);
   }
@@ -72,6 +74,12 @@ export class RecordStore {
       index.serverTime + 1,
       (queue.at(-1)?.stamp ?? 0) + 1,
     );
+  }
+
+  /** The later of the two clocks, for the 14 days: neither ends them early, nor shows open what cannot be finished. */
+  async today(): Promise<Date> {
+    const { index } = await this.load();
+    return new Date(Math.max(this.device.now() + Math.max(index.clockOffset, 0), index.serverTime));
   }
 
   /** Runs `task` with no other write in between. The methods that write are called inside one. */
@@ -119,13 +127,14 @@ export class RecordStore {
   /** Removes all trace of these children, except a deletion that is still to be sent. Safe to repeat. */
   async forgetChildren(childIds: string[]): Promise<void> {
     if (childIds.length === 0) return;
+    // The queue first: an edit that outlived the history would show the child again.
+    await this.dequeue(
+      (change) => 'childId' in change && change.kind !== 'childDeleted' && childIds.includes(change.childId),
+    );
     const { index } = await this.load();
     await this.saveIndex({ children: index.children.filter(({ id }) => !childIds.includes(id)) });
     await this.device.storage.multiRemove(childIds.map(this.keys.history));
     this.lastHistory = null;
-    await this.dequeue(
-      (change) => 'childId' in change && change.kind !== 'childDeleted' && childIds.includes(change.childId),
-    );
     for (const childId of childIds) await this.device.forgetExports(childId);
   }
 
@@ -173,7 +182,8 @@ export class RecordStore {
     try {
       const history = await this.lastHistory.reading;
       if (history) return history;
-      this.isDamaged = true;
+      if (!this.wasEverDamaged) this.onFirstDamage();
+      this.isDamaged = this.wasEverDamaged = true;
       throw new RecordsError('unreadable');
     } catch (error) {
       this.lastHistory = null;

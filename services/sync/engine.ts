@@ -50,7 +50,7 @@ function countWaiting(queue: QueuedChange[]): Pick<SyncState, 'waiting' | 'waiti
 export function createEngine(surroundings: Surroundings) {
   const { account, device, getClient, syncWithin } = surroundings;
   let isClosed = false;
-  const store = new RecordStore(account.id, device, publish);
+  const store = new RecordStore(account.id, device, publish, () => syncWithin(0));
   const rounds = createRounds(store, surroundings);
 
   function report(state: Partial<SyncState>): void {
@@ -78,7 +78,8 @@ export function createEngine(surroundings: Surroundings) {
       throw error;
     }
     const { queue } = await store.contents();
-    if (store.isDamaged || queue.some(({ kind }) => kind === 'planRequest')) syncWithin(ANSWER_WAIT_MS);
+    if (queue.some(({ kind }) => kind === 'planRequest')) syncWithin(0);
+    else if (store.isDamaged) syncWithin(ANSWER_WAIT_MS);
   }
 
   return {

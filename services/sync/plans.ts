@@ -1,7 +1,9 @@
 import { isOpen } from '@shared/rules/history';
 
+import { byChild } from '@/services/records/overlay';
 import type { RecordStore } from '@/services/records/store';
 import type { Supabase } from '@/services/supabase/clients';
+import type { ChildRecord } from '@/types/records.types';
 import type { Change } from '@/types/sync.types';
 
 import { RequestFailure } from './request';
@@ -20,30 +22,40 @@ function outdatesPlan(change: Change): boolean {
 }
 
 export function childrenAwaitingPlan(changes: readonly Change[]): string[] {
-  return [...new Set(changes.flatMap((one) => ('childId' in one && outdatesPlan(one) ? [one.childId] : [])))];
+  return [...byChild(changes.filter(outdatesPlan)).keys()];
 }
 
-/** Children with an answer that reached an assessment after another device had completed it. */
-export async function childrenAwaitingRecount(
-  changes: readonly Change[],
-  store: RecordStore,
-): Promise<string[]> {
-  const answered = new Map(
-    changes.flatMap((one) => (one.kind === 'answer' ? [[one.assessmentId, one.childId]] : [])),
-  );
+/** The server gives this to an item that its plan does not hold. */
+const UNPLANNED_PRIORITY = 0;
+
+function cameTooLate(change: Change, { assessments, planItems }: ChildRecord): boolean {
+  switch (change.kind) {
+    case 'answer':
+      return assessments.some(({ id, status }) => id === change.assessmentId && status === 'completed');
+    case 'planItem':
+      return planItems.some(({ id, priority }) => id === change.item.id && priority === UNPLANNED_PRIORITY);
+    default:
+      return false;
+  }
+}
+
+/**
+ * Children whose plan these changes turn out to have outdated, as the pull after them shows:
+ * an answer to an assessment that was completed elsewhere, or the start of an item that had been replaced.
+ */
+export async function childrenOvertaken(changes: readonly Change[], store: RecordStore): Promise<string[]> {
   const childIds = [];
-  for (const [assessmentId, childId] of answered) {
+  for (const [childId, own] of byChild(changes)) {
     const record = await store.child(childId).catch(() => null);
-    const assessment = record?.assessments.find(({ id }) => id === assessmentId);
-    if (assessment?.status === 'completed') childIds.push(childId);
+    if (record && own.some((change) => cameTooLate(change, record))) childIds.push(childId);
   }
   return childIds;
 }
 
 /** The plan itself arrives with the next pull. */
 export async function generatePlan(client: Supabase, childId: string): Promise<void> {
-  const { error, response } = await client.functions.invoke('generate-plan', { body: { childId } });
-  if (!error) return;
+  const { data, error, response } = await client.functions.invoke('generate-plan', { body: { childId } });
+  if (data?.items) return;
   const refusal: { code?: string } | null = await response?.json().catch(() => null);
   if (refusal?.code !== 'child_not_found') throw new RequestFailure({ status: response?.status ?? 0, error });
 }

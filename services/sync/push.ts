@@ -8,6 +8,7 @@ import { type Outgoing, rowsOf } from './rows';
 /** Small enough for a slow line's 15 seconds, and for a list of ids in a URL. */
 const BATCH_SIZE = 100;
 
+/** Asks for the written ids back, as a receipt. */
 type Send<Row> = (rows: Row[]) => PromiseLike<Parameters<typeof verdictOf>[0]>;
 
 /**
@@ -49,23 +50,23 @@ export async function push(
   }
 
   const deleteFrom = (table: 'children' | 'class_groups') => async (ids: string[]) => {
-    const deletion = await client.from(table).delete().in('id', ids);
-    if (deletion.error) return deletion;
+    const deletion = await client.from(table).delete().in('id', ids).select('id');
+    if (!deletion.data) return deletion;
     // A row that the server has not seen leaves no tombstone, yet a request that timed out may still bring it.
     const tombstones = ids.map((id) => ({ owner_id: store.accountId, id }));
-    return client.from('tombstones').upsert(tombstones, { ignoreDuplicates: true });
+    return client.from('tombstones').upsert(tombstones, { ignoreDuplicates: true }).select('id');
   };
 
   await sendAll(rows.deletedChildren, deleteFrom('children'));
   await sendAll(rows.deletedClasses, deleteFrom('class_groups'));
   await sendAll(rows.account, ([fields = {}]) =>
-    client.from('accounts').update(fields).eq('id', store.accountId),
+    client.from('accounts').update(fields).eq('id', store.accountId).select('id'),
   );
-  await sendAll(rows.classes, (batch) => client.from('class_groups').upsert(batch));
-  await sendAll(rows.children, (batch) => client.from('children').upsert(batch));
-  await sendAll(rows.assessments, (batch) => client.from('assessments').upsert(batch));
+  await sendAll(rows.classes, (batch) => client.from('class_groups').upsert(batch).select('id'));
+  await sendAll(rows.children, (batch) => client.from('children').upsert(batch).select('id'));
+  await sendAll(rows.assessments, (batch) => client.from('assessments').upsert(batch).select('id'));
   await sendAll(rows.responses, (batch) =>
-    client.from('responses').upsert(batch, { onConflict: 'assessment_id,item_id' }),
+    client.from('responses').upsert(batch, { onConflict: 'assessment_id,item_id' }).select('id'),
   );
-  await sendAll(rows.planItems, (batch) => client.from('plan_items').upsert(batch));
+  await sendAll(rows.planItems, (batch) => client.from('plan_items').upsert(batch).select('id'));
 }

@@ -20,11 +20,12 @@ export type Verdict = 'accepted' | 'refused' | 'invalid';
 const INVALID_ROW_CODE = /^(2[123]...|PGRST102)$/;
 
 /** Throws unless the server has judged the rows themselves. */
-export function verdictOf(reply: Reply): Verdict {
-  const { status, error } = reply;
-  if (!error) return 'accepted';
-  if (status === 403 && error.code === '42501') return 'refused';
-  if (status === 413 || INVALID_ROW_CODE.test(error.code ?? '')) return 'invalid';
+export function verdictOf(reply: Reply & { data: unknown }): Verdict {
+  const { status, error, data } = reply;
+  // The lack of an error proves nothing: the SDK takes a gateway's empty 404 for a success.
+  if (Array.isArray(data)) return 'accepted';
+  if (status === 403 && error?.code === '42501') return 'refused';
+  if (status === 413 || INVALID_ROW_CODE.test(error?.code ?? '')) return 'invalid';
   throw new RequestFailure(reply);
 }
 

@@ -5,7 +5,7 @@ import type { Supabase } from '@/services/supabase/clients';
 import type { ChildRecord } from '@/types/records.types';
 import type { QueuedChange } from '@/types/sync.types';
 
-import { childrenAwaitingPlan, childrenAwaitingRecount, generatePlan } from './plans';
+import { childrenAwaitingPlan, childrenOvertaken, generatePlan } from './plans';
 import { childrenBeingDeleted, pull } from './pull';
 import { push } from './push';
 import { isUnreachable, type Verdict } from './request';
@@ -59,10 +59,7 @@ export function createRounds(store: RecordStore, { onPulled, onRejected }: Round
     const { queue } = await store.contents();
     await store.dequeue((change) => change.kind === 'planRequest' && isFinished(change));
     const unplanned = queue.filter(isUnplanned);
-    const owedPlans = [
-      ...childrenAwaitingPlan(unplanned),
-      ...(await childrenAwaitingRecount(unplanned, store)),
-    ];
+    const owedPlans = [...childrenAwaitingPlan(unplanned), ...(await childrenOvertaken(unplanned, store))];
     for (const childId of owedPlans) await queuePlanRequest(store, childId);
     await store.dequeue(isFinished);
 

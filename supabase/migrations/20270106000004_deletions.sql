@@ -108,6 +108,18 @@ for each row execute function private.stay_deleted();
 create trigger t2_stay_deleted before insert on public.plan_items
 for each row execute function private.stay_deleted();
 
+-- A device follows each deletion with a tombstone, and a request that timed out can land between the two.
+create function private.honour_tombstone() returns trigger
+language plpgsql set search_path = '' as $$
+begin
+  delete from public.children where id = new.id and owner_id = new.owner_id;
+  delete from public.class_groups where id = new.id and owner_id = new.owner_id;
+  return null;
+end $$;
+
+create trigger honour_tombstone after insert on public.tombstones
+for each row when (pg_trigger_depth() = 0) execute function private.honour_tombstone();
+
 create function private.leave_deleted_class() returns trigger
 language plpgsql security definer set search_path = '' as $$
 begin
@@ -121,5 +133,5 @@ for each row when (new.class_id is not null) execute function private.leave_dele
 
 revoke all on function
   private.is_deleted, private.touch_child, private.leave_tombstone, private.stay_deleted,
-  private.leave_deleted_class
+  private.honour_tombstone, private.leave_deleted_class
 from public;

@@ -87,10 +87,19 @@ for each row execute function private.mark_changed();
 create trigger t5_mark_changed before insert or update on public.children
 for each row execute function private.mark_changed();
 
+-- Work dated in the future would pass for the latest, and set the level, until that day came.
+-- A small drift is let through, so that a batch keeps its order.
+create function private.believable(moment timestamptz) returns timestamptz
+language sql set search_path = '' as $$
+  select case when moment <= now() + interval '1 hour' then moment else clock_timestamp() end
+$$;
+
 create function private.fill_assessment() returns trigger
 language plpgsql security definer set search_path = '' as $$
 begin
-  if new.status = 'completed' then new.completed_at := coalesce(new.completed_at, old.completed_at, now()); end if;
+  if new.status = 'completed' then
+    new.completed_at := private.believable(coalesce(new.completed_at, old.completed_at));
+  end if;
 
   if tg_op = 'UPDATE' then
     new.school_year := old.school_year;
@@ -127,7 +136,7 @@ language plpgsql security definer set search_path = '' as $$
 begin
   new.area_key := coalesce((select area_key from public.activities where id = new.activity_id), new.area_key);
   if new.status in ('done', 'skipped') then
-    new.completed_at := coalesce(new.completed_at, old.completed_at, now());
+    new.completed_at := private.believable(coalesce(new.completed_at, old.completed_at));
   end if;
   return new;
 end $$;
@@ -161,6 +170,6 @@ create trigger forget_results after update on public.responses
 for each row when (new.correct <> old.correct) execute function private.forget_results();
 
 revoke all on function
-  private.refuse_move, private.keep_latest, private.mark_changed, private.fill_assessment,
+  private.refuse_move, private.keep_latest, private.mark_changed, private.believable, private.fill_assessment,
   private.fill_plan_item, private.abandon_older_assessments, private.forget_results
 from public;

@@ -45,15 +45,26 @@ language sql stable set search_path = '' as $$
   )
 $$;
 
+-- The size of a child's history, counted in responses.
+create function private.history_size(child uuid) returns bigint
+language sql stable set search_path = '' as $$
+  select 50 * (select count(*) from public.assessments where child_id = child)
+    + 2 * (select count(*) from public.plan_items where child_id = child)
+$$;
+
 -- The cursor is a database snapshot, not a time or a counter: a transaction that began before a pull
 -- and commits after it is not visible in that snapshot, so the next pull brings it.
 create function public.pull_changes(since text default null, after_child uuid default null) returns json
 language plpgsql stable set search_path = '' as $$
 declare
-  page_size constant integer := 20;
+  -- A page has to arrive within a device's 15 seconds on a slow line, or it never would.
+  most_children constant integer := 50;
+  room bigint := 2000;
   owner constant uuid := private.active_account_id();
   seen pg_snapshot := since::pg_snapshot;
-  page public.children[];
+  page public.children[] := '{}';
+  changed public.children;
+  more_after uuid;
 begin
   if auth.uid() is null then raise insufficient_privilege; end if;
   if owner is null then return json_build_object('blocked', true); end if;
@@ -63,17 +74,24 @@ begin
     seen := '1:1:';
   end if;
 
-  page := array(
-    select c from public.children c
+  for changed in
+    select * from public.children
     where owner_id = owner and (after_child is null or id > after_child)
       and changed_in >= pg_snapshot_xmin(seen) and not pg_visible_in_snapshot(changed_in, seen)
-    order by id limit page_size + 1
-  );
+    order by id limit most_children + 1
+  loop
+    if room <= 0 or cardinality(page) = most_children then
+      more_after := (page[cardinality(page)]).id;
+      exit;
+    end if;
+    page := page || changed;
+    room := room - private.history_size(changed.id);
+  end loop;
 
   return json_build_object(
     'blocked', false,
     'cursor', pg_current_snapshot()::text,
-    'moreAfter', case when cardinality(page) > page_size then (page[page_size]).id end,
+    'moreAfter', more_after,
     'account', (
       select json_build_object('id', id, 'role', role, 'displayName', display_name, 'pinHash', pin_hash)
       from public.accounts where id = owner
@@ -88,10 +106,14 @@ begin
       where owner_id = owner and not replaced
         and changed_in >= pg_snapshot_xmin(seen) and not pg_visible_in_snapshot(changed_in, seen)
     ),
-    'children', array(select private.child_history(c) from unnest(page[1:page_size]) c),
+    'children', array(select private.child_history(c) from unnest(page) c),
     'serverTime', private.millis(clock_timestamp())
   );
 end $$;
 
-revoke all on function private.iso, private.millis, private.child_history, public.pull_changes from public, anon;
-grant execute on function private.iso, private.millis, private.child_history, public.pull_changes to authenticated;
+revoke all on function
+  private.iso, private.millis, private.child_history, private.history_size, public.pull_changes
+from public, anon;
+grant execute on function
+  private.iso, private.millis, private.child_history, private.history_size, public.pull_changes
+to authenticated;
