@@ -1,7 +1,7 @@
 import { areasFor, ITEMS_PER_AREA } from '@shared/rules/levels';
 import type { SchoolYear } from '@shared/vocabulary';
 
-import type { Form, Question, QuizItem } from '@/types/question.types';
+import type { AdultQuestion, Form, Question, QuizItem } from '@/types/question.types';
 import type { Assessment } from '@/types/records.types';
 
 export type Interaction = 'pickOne' | 'pickMany' | 'fillGaps' | 'buildRow' | 'adult';
@@ -18,7 +18,9 @@ export function nextForm(assessments: Pick<Assessment, 'form' | 'status'>[]): Fo
   return completed.at(-1)?.form === 'A' ? 'B' : 'A';
 }
 
-const isAdultScored = (item: QuizItem) => item.question.kind === 'adultScored';
+export type AdultItem = QuizItem & { question: AdultQuestion };
+
+export const isAdultScored = (item: QuizItem): item is AdultItem => item.question.kind === 'adultScored';
 
 /**
  * A new assessment's scored items: area by area, easy first, with all that the adult scores at the end.
@@ -54,3 +56,20 @@ export function practiceBefore(
       interactionOf(item.question) === interaction,
   );
 }
+
+/** All that one assessment puts before the child. */
+export interface Sitting {
+  items: QuizItem[];
+  /** By the index of the item that each goes before. */
+  practice: (QuizItem | undefined)[];
+}
+
+/** Null when this copy of the catalog lacks one of the assessment's items. */
+export function sittingOf(catalog: QuizItem[], year: SchoolYear, itemIds: string[]): Sitting | null {
+  const byId = new Map(catalog.map((item) => [item.id, item]));
+  const items = itemIds.flatMap((id) => byId.get(id) ?? []);
+  if (items.length === 0 || items.length < itemIds.length) return null;
+  return { items, practice: items.map((_, index) => practiceBefore(items, index, catalog, year)) };
+}
+
+export const needsPaper = (year: SchoolYear) => areasFor(year).includes('writing');

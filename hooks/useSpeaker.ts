@@ -1,10 +1,10 @@
 import { createContext, useContext, useEffect, useMemo } from 'react';
 
-import { createSpeaker } from '@/services/audio.service';
+import { createSpeaker, cue, stopAllSound } from '@/services/audio.service';
 import type { MediaRef } from '@/types/question.types';
 import type { Voice } from '@/types/voice.types';
 
-export { cue, stopAllSound } from '@/services/audio.service';
+export { cue, stopAllSound };
 
 export interface OpenMedia {
   voice: Voice;
@@ -20,4 +20,8 @@ export function useSpeaker(otherVoice?: Voice | null) {
   const speaker = useMemo(() => createSpeaker(otherVoice ?? voice, uris), [otherVoice, voice, uris]);
   useEffect(() => speaker.stop, [speaker]);
   return speaker;
+}
+
+export function playSample(voice: Voice): void {
+  void createSpeaker(voice, {}).speak([cue('sample')]);
 }

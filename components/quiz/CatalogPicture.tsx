@@ -19,7 +19,8 @@ function Square({ source, size }: { source: string | number | undefined; size: n
       accessibilityLabel=""
       source={source}
       contentFit="contain"
-      style={{ width: size, height: size, pointerEvents: 'none' }}
+      draggable={false}
+      style={{ width: size, height: size }}
     />
   );
 }

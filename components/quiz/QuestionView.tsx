@@ -1,6 +1,5 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { Icon } from '@/components/common/Icon';
 import { type Line, narrate } from '@/domain/narration';
@@ -12,11 +11,10 @@ import { useStage } from '@/hooks/useStage';
 import { type AnswerHandler, useSubmitOnce } from '@/hooks/useSubmitOnce';
 import type { ChoiceQuestion, Speech, TilesQuestion } from '@/types/question.types';
 
-import { Bob } from './Bob';
-import { Drawing } from './CatalogPicture';
 import { StageBody } from './ChildStage';
 import { ListenButton } from './ListenButton';
 import { QuestionBoard } from './QuestionBoard';
+import { SolvedStar } from './SolvedStar';
 import { GoButton, UnsureButton } from './StageButtons';
 
 interface Props {
@@ -103,15 +101,7 @@ export function QuestionView({
         onTap={tap}
         onChange={(update) => !isLocked() && draft.change(update)}
       />
-      {solved && (
-        <Bob testID="solved" distance={20 * scale} times={3} style={styles.star}>
-          <Drawing name="star" size={120 * scale} />
-        </Bob>
-      )}
+      {solved && <SolvedStar />}
     </StageBody>
   );
 }
-
-const styles = StyleSheet.create({
-  star: { position: 'absolute', top: '6%', right: 0, pointerEvents: 'none' },
-});

@@ -1,0 +1,64 @@
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '@/components/common/Card';
+import { Words } from '@/components/common/Words';
+import { GoButton } from '@/components/quiz/StageButtons';
+import type { AdultItem } from '@/domain/sitting';
+import { useCompleteAssessment } from '@/hooks/useRecordChanges';
+import type { SaveAnswer } from '@/hooks/useSaveAnswer';
+import { cue } from '@/hooks/useSpeaker';
+import type { AssessmentRecord } from '@/types/records.types';
+import { size } from '@/utils/tokens';
+
+import { AdultPanel } from './AdultPanel';
+import { YesOrNo } from './YesOrNo';
+
+interface Props {
+  assessment: AssessmentRecord;
+  items: AdultItem[];
+  save: SaveAnswer;
+}
+
+/** Every verdict, open to correction. The assessment is completed only from here. */
+export function VerdictReview({ assessment: { id, childId, responses }, items, save }: Props) {
+  const { t } = useTranslation();
+  const { mutate: complete } = useCompleteAssessment();
+  return (
+    <AdultPanel
+      testID="review"
+      lines={[cue('review')]}
+      actions={
+        <GoButton
+          label={t('diagnostic.adult.finish')}
+          icon="check"
+          onPress={() => complete({ childId, assessmentId: id })}
+        />
+      }
+    >
+      <Words variant="heading" centered>
+        {t('diagnostic.adult.review')}
+      </Words>
+      <Words tone="quiet" centered>
+        {t('diagnostic.adult.reviewHint')}
+      </Words>
+      {items.map((item) => {
+        const response = responses.find(({ itemId }) => itemId === item.id);
+        const verdict = response && 'verdict' in response.answer ? response.answer.verdict : null;
+        // A failed save has shown its message, and the old verdict stays selected.
+        const correct = (changed: boolean) =>
+          void save(item, { verdict: changed }, response?.msTaken ?? 0).catch(() => undefined);
+        return (
+          <Card key={item.id} testID={`review-${item.id}`}>
+            <Words variant="strong">{item.summary}</Words>
+            {verdict === null && (
+              <Words variant="caption" tone="quiet">
+                {t('diagnostic.adult.saidUnsure')}
+              </Words>
+            )}
+            <YesOrNo label={item.summary} verdict={verdict} height={size.target} onChange={correct} />
+          </Card>
+        );
+      })}
+    </AdultPanel>
+  );
+}

@@ -1,0 +1,130 @@
+import { expect } from '@playwright/test';
+
+import { quizItems } from '@/content/items';
+import { drawForm, sittingOf } from '@/domain/sitting';
+
+import { button } from './app';
+
+export const PIN = '2580';
+
+export async function typePin(page, pin = PIN) {
+  for (const digit of pin) await page.getByTestId('pin-pad').getByLabel(digit, { exact: true }).tap();
+}
+
+export async function createPin(page, pin = PIN) {
+  await expect(page.getByText('Crie um PIN de 4 números')).toBeVisible();
+  await typePin(page, pin);
+  await expect(page.getByText('Digite o PIN de novo')).toBeVisible();
+  await typePin(page, pin);
+}
+
+/** Taps the green button as soon as it takes taps. */
+export async function go(page) {
+  await page.waitForFunction(() => document.querySelector('[data-testid=go]:not([aria-disabled=true])'));
+  await page.getByTestId('go').tap();
+}
+
+function wrongValues({ options, key }) {
+  const spare = options.find(({ value }) => !key.includes(value));
+  return spare ? key.with(0, spare.value) : key.toReversed();
+}
+
+/** Selects an answer to a choice or tiles question. `how` is 'right', 'wrong' or 'unsure'. */
+export async function select(page, question, how = 'right') {
+  if (how === 'unsure') return page.getByTestId('unsure').tap();
+  for (const value of how === 'right' ? question.key : wrongValues(question)) {
+    await page
+      .getByTestId(`${question.kind === 'choice' ? 'option' : 'tile'}-${value}`)
+      .first()
+      .tap();
+  }
+}
+
+export async function answer(page, question, how = 'right') {
+  await select(page, question, how);
+  await go(page);
+}
+
+export function sittingFor(year, form: any = 'A') {
+  return sittingOf(
+    quizItems,
+    year,
+    drawForm(quizItems, year, form).map(({ id }) => id),
+  );
+}
+
+/** The item's own page, or its verdict where the child has already written. */
+export const itemOnScreen = (page, item) => page.getByTestId(new RegExp(`^(item|verdict)-${item.id}$`));
+
+const lookAway = async (_name) => {};
+
+/** Goes through any greeting, rest, example, practice or call for the adult, up to the item at `index`. */
+export async function reachItem(page, sitting, index, look = lookAway) {
+  const { id } = sitting.items[index];
+  for (let left = ''; ;) {
+    const names = [
+      'hello',
+      'rest',
+      'example',
+      'practice',
+      'call-adult',
+      'adult-intro',
+      `item-${id}`,
+      `verdict-${id}`,
+    ];
+    const next = page.getByTestId(new RegExp(`^(${names.filter((name) => name !== left).join('|')})$`));
+    left = await next.getAttribute('data-testid');
+    await look(left);
+    if (left.endsWith(id)) return;
+    if (left === 'example') await button(page, 'Pular o exemplo').tap();
+    else if (left === 'practice') await answer(page, sitting.practice[index].question);
+    else await go(page);
+    if (left === 'call-adult') await typePin(page);
+  }
+}
+
+export const mark = (within, verdict) =>
+  within.getByRole('radio', { name: verdict ? 'Sim' : 'Não', exact: true }).tap();
+
+/** Answers the diagnostic item on screen, of any kind. */
+export async function answerItem(page, { id, question }, how = 'right', look = lookAway) {
+  if (question.kind !== 'adultScored' || how === 'unsure') return answer(page, question, how);
+  const verdict = page.getByTestId(`verdict-${id}`);
+  if (!(await verdict.isVisible())) {
+    await go(page);
+    await verdict.waitFor();
+    await look(`verdict-${id}`);
+  }
+  await mark(verdict, how === 'right');
+  await go(page);
+}
+
+/** Answers the items from `from` up to, but not including, `to`. `look` is called on each new screen. */
+export async function playItems(
+  page,
+  sitting,
+  { from = 0, to = sitting.items.length, how = (_item) => 'right', look = lookAway } = {},
+) {
+  for (let index = from; index < to; index++) {
+    await reachItem(page, sitting, index, look);
+    await answerItem(page, sitting.items[index], how(sitting.items[index]), look);
+  }
+}
+
+/** From Child Overview into child mode, for an adult with no PIN yet unless `hasPin`. */
+export async function startDiagnostic(page, { hasPin = false } = {}) {
+  await button(page.getByTestId('child-overview'), /diagnóstico$/).tap();
+  if (!hasPin) await createPin(page);
+  await page.getByTestId('hand-over').tap({ timeout: 90_000 });
+}
+
+/** From the review of verdicts, through the celebration, to the report. */
+export async function finishDiagnostic(page, look = lookAway) {
+  for (const name of ['review', 'celebration']) {
+    await page.getByTestId(name).waitFor();
+    await look(name);
+    await go(page);
+  }
+  await typePin(page);
+  await expect(page.getByTestId('report-area-decoding')).toBeVisible();
+}
