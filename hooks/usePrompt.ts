@@ -8,10 +8,20 @@ import { useSpeaker } from './useSpeaker';
 /** A beat to look at the new screen before the voice starts. */
 const PROMPT_DELAY_MS = 300;
 
-/** Says the lines when they appear, and again after a pause. `speaking` is the line being said. */
+/** Plays when the component appears, and again after a pause. */
+export function useAutoplay(start: () => void) {
+  const isPaused = usePaused();
+  const play = useEffectEvent(start);
+  useEffect(() => {
+    if (isPaused) return undefined;
+    const timer = setTimeout(() => play(), PROMPT_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [isPaused]);
+}
+
+/** Says the lines by itself. `speaking` is the line being said. */
 export function usePrompt(lines: Speech[]) {
   const speaker = useSpeaker();
-  const isPaused = usePaused();
   const [speaking, setSpeaking] = useState<number | null>(null);
   const turns = useRef(0);
 
@@ -20,12 +30,7 @@ export function usePrompt(lines: Speech[]) {
     void speaker.speak(lines, setSpeaking).then(() => turn === turns.current && setSpeaking(null));
   }
 
-  const play = useEffectEvent(replay);
-  useEffect(() => {
-    if (isPaused) return undefined;
-    const timer = setTimeout(() => play(), PROMPT_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [isPaused]);
+  useAutoplay(replay);
 
   return { speaking, replay };
 }

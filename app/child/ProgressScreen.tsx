@@ -65,7 +65,7 @@ function History({ record }: { record: ChildRecord }) {
           detail={t('progress.result', {
             day: formatDay(completedAt),
             area: t(`common.areas.${areaKey}`),
-            score,
+            score: score ?? 0,
           })}
         />
       )}

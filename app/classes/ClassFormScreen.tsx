@@ -24,7 +24,7 @@ function ClassForm({ navigation, group }: RouteProps<'ClassForm'> & { group?: Cl
   });
   const save = handleSubmit(({ name, schoolYear }) =>
     whenSaved(saveClass.mutateAsync({ id: group?.id, name: cleanName(name), schoolYear }), ({ id }) =>
-      navigation[group ? 'popTo' : 'replace']('ClassDetail', { classId: id }),
+      navigation.popTo('ClassDetail', { classId: id }),
     ),
   );
   return (

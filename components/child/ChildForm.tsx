@@ -49,9 +49,7 @@ export function ChildForm({
         goOn,
       ),
     );
-  const save = saveThen(({ id }) =>
-    navigation[child ? 'popTo' : 'replace']('ChildOverview', { childId: id }),
-  );
+  const save = saveThen(({ id }) => navigation.popTo('ChildOverview', { childId: id }));
   const saveAndAdd = saveThen(({ nickname, schoolYear, classId }) => {
     Toast.show({ type: 'success', text1: t('child.form.added', { name: nickname }), visibilityTime: 1500 });
     setFocus('nickname');

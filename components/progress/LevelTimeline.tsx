@@ -28,7 +28,7 @@ export function LevelTimeline({
   const spoken = points.map(({ level, at }) => t('progress.point', { level, day: formatDay(at) })).join(', ');
   return (
     <View accessible role="img" aria-label={spoken}>
-      <Svg width="100%" height={ROW_HEIGHT * LEVELS.length}>
+      <Svg aria-hidden width="100%" height={ROW_HEIGHT * LEVELS.length}>
         {LEVELS.map((level) => (
           <Fragment key={level}>
             <Text x={0} y={yOf(level) + 4} fill={palette.quiet} fontSize={12} fontFamily={font.adult}>

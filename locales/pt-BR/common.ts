@@ -32,7 +32,7 @@ export const common = {
   levelOf: 'Nível {{level}} · {{name}}',
   notAssessed: 'não avaliado',
   years: { pre: 'Pré-escola', y1: '1º ano', y2: '2º ano', y3: '3º ano' },
-  levels: { 1: 'Começando', 2: 'Praticando', 3: 'Avançando', 4: 'Dominando' },
+  levels: { '1': 'Começando', '2': 'Praticando', '3': 'Avançando', '4': 'Dominando' },
   areas: {
     phonological: 'Sons das palavras',
     letters: 'Letras',

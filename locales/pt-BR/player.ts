@@ -1,1 +1,24 @@
-export const player = {} as const;
+export const player = {
+  setup: {
+    title: 'Atividade',
+    howItGoes: 'Ligue o som e entregue o aparelho à criança.',
+    hints: 'Se errar, ela ouve uma dica e tenta de novo.',
+    startsOver: 'Se sair no meio, a atividade recomeça do início.',
+    offline: 'Conecte-se para baixar a atividade.',
+    unavailable: 'Não foi possível baixar a atividade. Tente de novo daqui a pouco.',
+    start: 'Começar',
+    done: 'Esta atividade já saiu da lista. Volte ao plano para ver a próxima.',
+  },
+  page: 'Página {{current}} de {{total}}',
+  pageBack: 'Voltar',
+  pageBackLabel: 'Voltar a página',
+  turnPage: 'Virar',
+  toQuestions: 'Perguntas',
+  sing: 'Cantar',
+  tryAgain: 'Tente de novo',
+  lookAgain: 'Ver de novo',
+  next: 'Continuar',
+  tracePad: 'Passe o dedo sobre a letra {{letter}}',
+  finished: 'Você terminou!',
+  toPlan: 'Voltar ao plano',
+} as const;

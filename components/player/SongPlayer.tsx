@@ -1,0 +1,56 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, Text } from 'react-native';
+
+import { Icon } from '@/components/common/Icon';
+import { SideButton } from '@/components/quiz/StageButtons';
+import { useSong } from '@/hooks/useSong';
+import { useStage } from '@/hooks/useStage';
+import type { ActivityContent, LyricLine } from '@/types/activity.types';
+import { lightPalette } from '@/utils/tokens';
+
+import type { ReadingMoves } from './moves';
+import { ReadingPage } from './ReadingPage';
+import { ReadingStage } from './ReadingStage';
+
+type Props = ReadingMoves & Extract<ActivityContent, { type: 'song' }>;
+
+const textOf = (syllables: LyricLine['syllables']) => syllables.map(({ text }) => text).join('');
+
+export function SongPlayer({ music, lines, onPause, onDone }: Props) {
+  const { t } = useTranslation();
+  const { scale } = useStage();
+  const { line, sung, words, teach, sing } = useSong(music, lines);
+  const syllables = lines[line ?? -1]?.syllables ?? [];
+  const singButton = (
+    <SideButton caption={t('player.sing')} onPress={sing}>
+      <Icon name="music" size={32 * scale} />
+    </SideButton>
+  );
+  return (
+    <ReadingStage
+      testID="song"
+      listen={{ lines: words, onPress: teach }}
+      aside={singButton}
+      onPause={onPause}
+      onDone={onDone}
+    >
+      <ReadingPage
+        pictures={[]}
+        paragraphs={lines.map((lyric) => textOf(lyric.syllables))}
+        active={line}
+        activeText={
+          <>
+            <Text testID="sung" style={styles.sung}>
+              {textOf(syllables.slice(0, sung))}
+            </Text>
+            {textOf(syllables.slice(sung))}
+          </>
+        }
+      />
+    </ReadingStage>
+  );
+}
+
+const styles = StyleSheet.create({
+  sung: { color: lightPalette.onMint, backgroundColor: lightPalette.mint },
+});

@@ -1,0 +1,9 @@
+export interface RoundMoves {
+  onSlip: () => void;
+  onDone: () => void;
+}
+
+export interface ReadingMoves {
+  onPause: () => void;
+  onDone: () => void;
+}
