@@ -34,7 +34,7 @@ export function usePlanView(record: ChildRecord) {
   const isCatalogMissing = isError && (!view || view.lacksActivities);
   return {
     view,
-    state: isCatalogMissing && state !== 'offline' ? 'failed' : state,
+    state: isCatalogMissing && state !== 'offline' ? ('failed' as const) : state,
     retry() {
       if (isCatalogMissing) void refetch();
       retry();

@@ -1,3 +1,4 @@
+import { nextItem } from '@shared/rules/nextItem';
 import type { AreaKey } from '@shared/vocabulary';
 import { useEffect, useState } from 'react';
 
@@ -33,7 +34,9 @@ export function ChildPlan({ record, focus, onRise }: Props) {
   if (!view && update.state === 'idle') return <Waiting />;
   if (!view || (record.planItems.length === 0 && view.isOutdated)) return <AwaitingPlan {...update} />;
 
-  const next = view.steps.find(({ item }) => !focus || item.areaKey === focus);
+  const inFocus = view.steps.map(({ item }) => item).filter(({ areaKey }) => !focus || areaKey === focus);
+  const suggested = nextItem(inFocus, record);
+  const next = view.steps.find(({ item }) => item === suggested);
   return (
     <>
       {view.justRisen && <LevelRise name={record.child.nickname} standing={view.justRisen} />}

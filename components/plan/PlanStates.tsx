@@ -47,7 +47,7 @@ export function AwaitingPlan({ state, retry }: PlanUpdate) {
       title={t(`plan.first.${stage}.title`)}
       message={t(`plan.first.${stage}.message`)}
     >
-      {stage === 'working' ? (
+      {state === 'working' ? (
         <ActivityIndicator aria-label={t('common.loading')} color={palette.green} />
       ) : (
         <Button icon="refresh-cw" label={t('common.retry')} onPress={retry} />

@@ -2,6 +2,7 @@ import { isReassessmentDue } from '@shared/rules/dayLimits';
 import type { Candidate } from '@shared/rules/eligibility';
 import { isOpen, type PastAssessment } from '@shared/rules/history';
 import { isWeak, scoreAreas } from '@shared/rules/levels';
+import { nextItem } from '@shared/rules/nextItem';
 import { buildPlan, type PlanInput, plannedAreas, type PlannedItem } from '@shared/rules/plan';
 import { levelHistory } from '@shared/rules/workingLevel';
 import { AREA_KEYS, type AreaKey, SCHOOL_YEARS, type SchoolYear } from '@shared/vocabulary';
@@ -73,10 +74,10 @@ class SimulatedChild {
     return this.refreshPlan();
   }
 
-  /** Always the top card: of all habits, the one that uses up the weakest area soonest. */
+  /** The one that the app suggests. */
   doNextActivity() {
     const { planItems, catalog, schoolYear, now } = this.records;
-    const item = planItems.find(isOpen);
+    const item = nextItem(planItems.filter(isOpen), this.records);
     const activity = catalog.find(({ id }) => id === item?.activityId);
     if (!item || !activity) return;
 

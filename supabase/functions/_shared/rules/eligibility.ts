@@ -26,14 +26,12 @@ export interface Supply {
 /** The activities of the right area, year and level, each with the time from which it may be recommended. */
 function suitedTo({ areaKey, level, needsEasier }: AreaStanding, { catalog, schoolYear, planItems }: Supply) {
   const wanted = needsEasier ? Math.max(1, level - 1) : level;
-  const lastEnded = new Map(
-    oldestFirst(planItems.filter((item) => !isOpen(item))).map((item) => [item.activityId, item.completedAt]),
-  );
   return catalog
     .filter((each) => each.areaKey === areaKey && !each.retired && each.schoolYears.includes(schoolYear))
     .filter((each) => each.minLevel <= wanted && wanted <= each.maxLevel)
     .map((activity) => {
-      const endedAt = lastEnded.get(activity.id);
+      const ended = planItems.filter((item) => item.activityId === activity.id && !isOpen(item));
+      const endedAt = oldestFirst(ended).at(-1)?.completedAt;
       return { activity, freeFrom: endedAt ? activityReturnDate(endedAt).getTime() : 0 };
     });
 }

@@ -32,7 +32,9 @@ export function oldestFirst<Entry extends { id: string; completedAt: string | nu
 ): Dated<Entry>[] {
   return entries
     .filter((entry): entry is Dated<Entry> => entry.completedAt !== null)
-    .sort((a, b) => Date.parse(a.completedAt) - Date.parse(b.completedAt) || (a.id < b.id ? -1 : 1));
+    .map((entry) => ({ entry, time: Date.parse(entry.completedAt) }))
+    .sort((a, b) => a.time - b.time || (a.entry.id < b.entry.id ? -1 : 1))
+    .map(({ entry }) => entry);
 }
 
 /** Oldest first. One whose answers are still on their way has no results, and does not count yet. */

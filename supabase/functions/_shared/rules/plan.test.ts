@@ -122,6 +122,16 @@ test('a rise brings an activity that the old level did not have', () => {
   ]);
 });
 
+test('starting the activity that a rise brought replaces no other', () => {
+  const old = ['a', 'b', 'c'];
+  const catalog = [
+    ...old.map((id) => activity(id)),
+    ...['new', 'newer'].map((id) => activity(id, { minLevel: 2 })),
+  ];
+  const planItems = [...threeScoring(90), item('new', 'inProgress'), ...old.map((id) => item(id))];
+  expect(planOf(child({ spelling: 0 }, catalog, { planItems }))).toEqual(['new', ...old]);
+});
+
 describe('after three low scores', () => {
   const catalog = [
     activity('lowest', { maxLevel: 1, difficulty: 1 }),

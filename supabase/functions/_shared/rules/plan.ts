@@ -65,7 +65,12 @@ export function buildPlan(input: PlanInput): PlannedItem[] {
   const dealt = [...turns(weak, WEAK_AREA_PLACES), ...turns(strong, STRONG_AREA_PLACES)].slice(0, freePlaces);
 
   const grouped = claims.flatMap((claim) => {
-    const need = { standing: claim.standing, missed: input.missed };
+    const { standing } = claim;
+    const need = {
+      standing,
+      missed: input.missed,
+      isUntouched: standing.recentScores.length === 0 && claim.held === 0,
+    };
     const places = dealt.filter((each) => each === claim).length;
     const chosen = inTeachingOrder(chooseActivities(claim.pool, places, need, planned), need).map(
       (activity) => ({
@@ -75,7 +80,7 @@ export function buildPlan(input: PlanInput): PlannedItem[] {
         reason: reasonFor(activity, need),
       }),
     );
-    return [...startedIn(claim.standing.areaKey), ...chosen];
+    return [...startedIn(standing.areaKey), ...chosen];
   });
   const startedElsewhere = started.filter((item) => !areas.some(({ areaKey }) => areaKey === item.areaKey));
 

@@ -7,6 +7,8 @@ export interface AreaNeed {
   standing: AreaStanding;
   /** One entry for each wrong answer in the latest assessment. */
   missed: readonly Subskill[];
+  /** Nothing in the area is in progress, or was done since the assessment or the last rise. */
+  isUntouched: boolean;
 }
 
 /** Compared entry by entry; the lower one wins. */
@@ -68,7 +70,7 @@ function isJustUnlocked({ minLevel }: Candidate, { level, rises, recentScores }:
  */
 function answerToChange(pool: readonly Candidate[], need: AreaNeed, planned: ReadonlySet<string>) {
   const { standing } = need;
-  if (standing.recentScores.length > 0) return undefined;
+  if (!need.isUntouched) return undefined;
   const urgency = (activity: Candidate) => {
     if (standing.rises.length > 0) return prefer(isJustUnlocked(activity, standing));
     return standing.level === 1 ? activity.difficulty : prefer(mostMissed(activity, need) !== undefined);
