@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet } from './Sheet';
 
-/** Asks before going back from a form with unsaved changes. A form that saved leaves by `popTo` or `replace`. */
+/** Asks before going back from a form with unsaved changes. A form that saved leaves by `popTo`. */
 export function DiscardGuard({ isDirty }: { isDirty: boolean }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [held, setHeld] = useState<NavigationAction | null>(null);
   usePreventRemove(isDirty, ({ data: { action } }) => {
-    if (action.type === 'POP_TO' || action.type === 'REPLACE') navigation.dispatch(action);
+    if (action.type === 'POP_TO') navigation.dispatch(action);
     else setHeld(action);
   });
   if (!held) return null;
