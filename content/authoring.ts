@@ -26,7 +26,8 @@ export function say(text: string, { respelled, phonemes }: Pronunciation = {}): 
   if (!words) throw new Error('say() needs some text.');
   const input = phonemes ?? respelled?.toLowerCase() ?? words;
   const clip = `audio/${slugOf(words)}-${createHash('sha256').update(input).digest('hex').slice(0, 6)}.mp3`;
-  voiceInputs.set(clip, input);
+  // espeak-ng takes a full stop before lower case for an abbreviation, and runs the sentences together.
+  voiceInputs.set(clip, input.replaceAll('. ', '.\n'));
   return { text, ...(respelled && { respelled }), clip };
 }
 

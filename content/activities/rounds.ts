@@ -1,7 +1,8 @@
 import type { Round } from '@/types/activity.types';
 import type { Option, Stimulus } from '@/types/question.types';
 
-import { noto, say } from '../authoring';
+import { noto } from '../authoring';
+import { sayText } from '../lexicon/speech';
 
 /** Text as it is drawn, or a picture with the name that adults and screen readers get. */
 export type Card = string | [name: string, icon: string];
@@ -22,13 +23,13 @@ interface Wording {
 function toOption(card: Card, aloud = false): Option {
   const face =
     typeof card === 'string' ? { value: card, text: card } : { value: card[0], picture: noto(card[1]) };
-  return aloud ? { ...face, speech: say(face.value.toLowerCase()) } : face;
+  return aloud ? { ...face, speech: sayText(face.value) } : face;
 }
 
 function worded({ ask, hint, onPaper = ask, adultSays, stimulus }: Wording) {
   return {
-    prompt: [say(ask)],
-    hint: [say(hint)],
+    prompt: [sayText(ask)],
+    hint: [sayText(hint)],
     onPaper,
     ...(adultSays && { adultSays }),
     ...(stimulus && { stimulus }),

@@ -60,10 +60,20 @@ export function spelledBy({ frame, key }: TilesQuestion): string {
   return (frame?.map((fixed) => fixed ?? tiles.shift()) ?? key).join('').toLowerCase();
 }
 
+const RUDE = /^(f[ou]d[aeiou]|put[ao]|porra|merda|bosta|bunda|caralho|cu|cag[ao]|pica|xota|piroca|bicha)$/;
+
+function isOneSlipFromRude(question: TilesQuestion): boolean {
+  const { key, options } = question;
+  return key.some((_, place) =>
+    options.some(({ value }) => RUDE.test(spelledBy({ ...question, key: key.with(place, value) }))),
+  );
+}
+
 function dictationFlaws(question: TilesQuestion) {
   const text = spelledBy(question);
   const isDictated = wordsHeard(question).includes(text);
   return {
+    'one wrong tile spells a rude word': isOneSlipFromRude(question),
     'the dictated word is visible': isDictated && wordsIn(question.stimulus?.text ?? '').includes(text),
     'the tiles are only those of the dictated word':
       isDictated && question.options.length === question.key.length,

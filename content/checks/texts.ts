@@ -11,6 +11,8 @@ function partsOf(content: unknown): object[] {
 export const speechesIn = (content: unknown) =>
   partsOf(content).filter((part): part is Speech => 'clip' in part);
 
-/** All that is spoken or shown in a piece of content, at any depth. */
+/** All that is spoken or shown in a piece of content, at any depth. A song's lines count, not its timed syllables. */
 export const textsIn = (content: unknown) =>
-  partsOf(content).flatMap((part) => ('text' in part && typeof part.text === 'string' ? part.text : []));
+  partsOf(content)
+    .filter((part) => !('startMs' in part))
+    .flatMap((part) => ('text' in part && typeof part.text === 'string' ? part.text : []));

@@ -43,7 +43,7 @@ const pre = [
         'Que palavra pequena a gente fala no lugar de olá?',
         'waving-hand',
         'OI',
-        'IO UI IU AU EU',
+        'IO UI IU IA EU',
       ),
     ],
     aloud('word', 'OI', 'AI'),
@@ -119,7 +119,7 @@ const y3 = [
   ...slots(
     'pseudowords',
     'EF03LP01 EF03LP03',
-    aloud('pseudoword', 'nilhacho', 'dulhicho'),
+    aloud('pseudoword', 'nilhacho', 'dulhacho'),
     aloud('pseudoword', 'guissa', 'quirra'),
     aloud('pseudoword', 'cibusa', 'gimusa'),
   ),

@@ -35,7 +35,7 @@ const y1 = [
     'letterNames',
     'EF01LP10',
     [findLetter('R', 'P B L S F'), findLetter('N', 'M H Z L S')],
-    [findLetter('G', 'C Q J O H'), findLetter('J', 'L I G T X')],
+    [findLetter('G', 'C Q D O H'), findLetter('J', 'L I U T X')],
   ),
   ...slots(
     'letterSounds',
@@ -91,7 +91,7 @@ const y3 = [
   ...slots(
     'digraphs',
     'EF03LP03',
-    [letterOfFirstSound('chave', 'ch', 'lh nh j c s'), letterOfFirstSound('chuva', 'ch', 'lh nh j c s')],
+    [letterOfFirstSound('chinelo', 'ch', 'lh nh j c s'), letterOfFirstSound('chuveiro', 'ch', 'lh nh j c s')],
     [writtenLastSyllable('abelha', 'nha cha la na ca'), writtenLastSyllable('aranha', 'lha cha la na ca')],
   ),
   ...slots(

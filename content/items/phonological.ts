@@ -14,12 +14,12 @@ const pre = [
     'blendSyllables',
     'EI03EF02',
     [
-      blendSyllables('vaca | faca foca boca vassoura vela'),
-      blendSyllables('mala | bala vela bola maçã mapa'),
+      blendSyllables('vaca | boca foca casa vassoura vela'),
+      blendSyllables('mala | bola vela cama maçã mapa'),
     ],
     [
       blendSyllables('caneta | cavalo camisa batata borboleta casa'),
-      blendSyllables('batata | banana barata baleia caneta bota'),
+      blendSyllables('batata | banana baleia borboleta caneta bota'),
     ],
   ),
   ...slots(
@@ -32,12 +32,12 @@ const pre = [
     'matchSyllable',
     'EI03EF02',
     [
-      matchPart('firstSyllable', 'macaco', 'mala | ~banana cama moto pato milho'),
-      matchPart('firstSyllable', 'cavalo', 'casa | ~boi foca coco sapo queijo'),
+      matchPart('firstSyllable', 'macaco', 'mala maçã | ~banana cama moto pato'),
+      matchPart('firstSyllable', 'cavalo', 'casa cadeira | ~boi foca coco sapo'),
     ],
     [
-      matchPart('firstSyllable', 'batata', 'baleia balão | ~cenoura bolo faca boné'),
-      matchPart('firstSyllable', 'sapato', 'salada sabão | ~meia sino vaca suco'),
+      matchPart('firstSyllable', 'batata', 'baleia batom | ~cenoura bolo faca boné'),
+      matchPart('firstSyllable', 'salada', 'sapo sabão | ~tomate sino vaca suco'),
     ],
   ),
   ...slots(
@@ -45,11 +45,11 @@ const pre = [
     'EI03EF02',
     [
       matchPart('rhyme', 'melão', 'pão avião | menino ~uva ~abacaxi gelo'),
-      matchPart('rhyme', 'sabão', 'leão caminhão | sapo ~chuveiro ~escova dado'),
+      matchPart('rhyme', 'pavão', 'leão caminhão | pato ~coruja ~pena dado'),
     ],
     [
-      matchPart('rhyme', 'gato', 'rato sapato | galinha ~cachorro ~leite vaca'),
-      matchPart('rhyme', 'foca', 'pipoca minhoca | foguete ~baleia ~peixe moto'),
+      matchPart('rhyme', 'gato', 'rato prato | faca ~cachorro ~peixe mala'),
+      matchPart('rhyme', 'foca', 'pipoca minhoca | bola ~baleia ~peixe moto'),
     ],
   ),
 ];
@@ -65,12 +65,12 @@ const y1 = [
     'matchSyllable',
     'EF01LP09',
     [
-      matchPart('firstSyllable', 'pipoca', 'pimenta | ~sorvete pato sino pera foca'),
-      matchPart('firstSyllable', 'galinha', 'gato | ~ovo aranha gota faca gorila'),
+      matchPart('firstSyllable', 'pipoca', 'pimenta pirulito | ~sorvete pato sino foca'),
+      matchPart('firstSyllable', 'casaco', 'cadeira cachorro | ~luva coco mala foca'),
     ],
     [
       matchPart('firstSyllable', 'lixo', 'livro linha | luva lata milho ~vassoura'),
-      matchPart('firstSyllable', 'luva', 'lua lupa | lobo leite chuva ~mão'),
+      matchPart('firstSyllable', 'luva', 'lua lupa | lata livro uva ~meia'),
     ],
   ),
   ...slots(
@@ -81,7 +81,7 @@ const y1 = [
       matchPart('rhyme', 'abelha', 'orelha | abacaxi ~mel ~flor pera caneta'),
     ],
     [
-      matchPart('rhyme', 'meia', 'baleia sereia | ~sapato ~bota queijo peixe'),
+      matchPart('rhyme', 'meia', 'baleia sereia | ~calça ~bota queijo peixe'),
       matchPart('rhyme', 'fada', 'escada salada | ~castelo ~dragão faca mala'),
     ],
   ),
@@ -90,11 +90,11 @@ const y1 = [
     'EF01LP07',
     [
       matchPart('firstSound', 'faca', 'fogo | vela ~colher sofá mala gato'),
-      matchPart('firstSound', 'vaca', 'vela | folha ~leite uva pato casa'),
+      matchPart('firstSound', 'vaca', 'vela | folha ~queijo uva pato casa'),
     ],
     [
       matchPart('firstSound', 'sapo', 'sino suco | zebra ~minhoca osso rato'),
-      matchPart('firstSound', 'mala', 'moto milho | navio ~bolsa cama dado'),
+      matchPart('firstSound', 'mala', 'moto milho | nariz ~bolsa cama dado'),
     ],
   ),
 ];
@@ -105,11 +105,11 @@ const y2 = [
     'EF02LP02 EF01LP13',
     [
       matchPart('middleSyllable', 'macaco', 'escada | cadeira pipoca ~gorila tomate batata'),
-      matchPart('middleSyllable', 'girafa', 'barata | tesoura cadeira ~camelo sapato salada'),
+      matchPart('middleSyllable', 'girafa', 'barata | tesoura cadeira ~camelo batata salada'),
     ],
     [
       matchPart('middleSyllable', 'janela', 'chinelo | jacaré martelo mochila caderno ~tijolo'),
-      matchPart('middleSyllable', 'camisa', 'formiga | caneta galinha minhoca raposa ~sapato'),
+      matchPart('middleSyllable', 'camisa', 'formiga | caneta gorila minhoca mochila ~vestido'),
     ],
   ),
   ...slots(
@@ -117,27 +117,27 @@ const y2 = [
     'EF02LP02',
     [
       removePart('lastSyllable', 'casaco', 'casa | casaco cama coco macaco ~luva'),
-      removePart('lastSyllable', 'boneca', 'boné | caneca boca bota pé ~menina'),
+      removePart('lastSyllable', 'boneca', 'boné | caneta boca bota pé ~menina'),
     ],
     [
-      removePart('firstSyllable', 'sapato', 'pato | sapato sapo gato rato ~meia'),
-      removePart('firstSyllable', 'galinha', 'linha | galinha galo ninho ilha ~ovo'),
+      removePart('firstSyllable', 'sapato', 'pato | salada sapo gato rato ~meia'),
+      removePart('firstSyllable', 'galinha', 'linha | gato lixo ninho aranha ~ovo'),
     ],
     [
       swapFirstSyllable('bola', 'mala | bola mapa maçã vela bala'),
-      swapFirstSyllable('lata', 'bota | lata bola bode gota cesta'),
+      swapFirstSyllable('lata', 'bota | lata bola boca gota cesta'),
     ],
   ),
   ...slots(
     'matchSound',
     'EF12LP07 EF01LP07',
     [
-      matchPart('firstSound', 'bota', 'baleia bicicleta | pato ~meia roda abelha'),
-      matchPart('firstSound', 'dado', 'dente dinossauro | tomate ~bola faca escada'),
+      matchPart('firstSound', 'bota', 'baleia bicicleta | pato ~meia moto abelha'),
+      matchPart('firstSound', 'coco', 'cavalo cadeado | gato ~banana bolo macaco'),
     ],
     [
       matchPart('lastSound', 'lápis', 'ônibus | sapo lata ~caderno abacaxi ~livro'),
-      matchPart('lastSound', 'tênis', 'óculos | sino telefone ~meia abacaxi ~bola'),
+      matchPart('lastSound', 'nariz', 'arroz | sino gorila ~boca abacaxi ~orelha'),
     ],
     [
       matchPart('firstSound', 'prato', 'pena pipoca | bolo ~colher dragão faca'),
@@ -152,7 +152,7 @@ const y3 = [
     'EF03LP06',
     [
       matchStress('café', 'sofá nariz | bola lápis dente gato'),
-      matchStress('tatu', 'boné anel | vela tênis chave sapo'),
+      matchStress('tatu', 'boné anel | vela peixe chave sapo'),
     ],
     [
       matchStress('picolé', 'canguru tubarão | banana sapato árvore tomate'),
@@ -160,30 +160,30 @@ const y3 = [
     ],
     [
       matchStress('médico', 'lâmpada ônibus | cavalo pipoca jacaré foguete'),
-      matchStress('sábado', 'árvore xícara | girafa martelo canguru presente'),
+      matchStress('sábado', 'árvore óculos | girafa martelo canguru presente'),
     ],
   ),
   ...slots(
     'changeSound',
     'EF01LP07',
     [
-      removePart('firstSound', 'luva', 'uva | luva chuva lua urso lupa'),
-      removePart('firstSound', 'pilha', 'ilha | pilha ervilha milho ímã folha'),
+      removePart('firstSound', 'luva', 'uva | luva ovo lua urso lupa'),
+      removePart('firstSound', 'novo', 'ovo | ninho polvo osso olho uva'),
     ],
     [
-      swapFirstVowel('bola', 'bala | bola bolo mala bota balão'),
-      swapFirstVowel('dado', 'dedo | dado dente gelo fada bode'),
+      swapFirstVowel('bola', 'bala | bola bolo mala bota balde'),
+      swapFirstVowel('faca', 'foca | faca fogo boca fada folha'),
     ],
     [
       swapFirstSound('faca', 'vento', 'vaca | faca vela foca barraca vassoura'),
-      swapFirstSound('bala', 'mesa', 'mala | bala meia bola bengala mapa'),
+      swapFirstSound('bala', 'mesa', 'mala | bala meia bola maçã mapa'),
     ],
     [
-      swapFirstSound('meia', 'tatu', 'teia | meia baleia sereia tesoura tênis'),
-      swapFirstSound('pato', 'rua', 'rato | pato gato prato raio roda'),
+      swapFirstSound('meia', 'tatu', 'teia | meia baleia sereia tesoura trem'),
+      swapFirstSound('pato', 'rua', 'rato | pato gato prato raio rosa'),
     ],
     [
-      removePart('secondSound', 'prato', 'pato | prato rato gato praia sapato'),
+      removePart('secondSound', 'prato', 'pato | prato rato gato praia sapo'),
       removePart('secondSound', 'fraca', 'faca | barraca vaca foca fada praia'),
     ],
   ),

@@ -5,14 +5,17 @@ const pre = [
   ...slots(
     'firstVowel',
     'EI03EF09',
-    [fillGaps('[U]VA', 'A E I O M'), fillGaps('[I]LHA', 'A E O U M')],
-    [fillGaps('[A]BELHA', 'E I O U S'), fillGaps('[A]RANHA', 'E I O U S')],
-    [fillGaps('[O]VO', 'A E I U C'), fillGaps('[O]SSO', 'A E I U C')],
+    [fillGaps('[A]BACATE', 'E I O U S'), fillGaps('[A]BACAXI', 'E I O U S')],
+    [
+      fillGaps('[I]LHA', 'A E O U M', 'A ilha fica no meio do mar.'),
+      fillGaps('[U]NHA', 'A E I O M', 'Eu cortei a unha do pé.'),
+    ],
+    [fillGaps('[O]LHO', 'A E I U C'), fillGaps('[O]SSO', 'A E I U C')],
   ),
   ...slots(
     'lastVowel',
     'EI03EF09',
-    [fillGaps('BOL[A]', 'E I O U V'), fillGaps('VEL[A]', 'E I O U H')],
+    [fillGaps('FAD[A]', 'E I O U V'), fillGaps('VEL[A]', 'E I O U H')],
     [
       fillGaps('TAT[U]', 'A E I O V', 'O tatu cavou um buraco.'),
       fillGaps('SAC[I]', 'A E O U L', 'O saci pula numa perna só.'),
@@ -21,9 +24,9 @@ const pre = [
   ...slots(
     'firstConsonant',
     'EI03EF09 EF01LP08',
-    [fillGaps('[D]EDO', 'T B M S L'), fillGaps('[P]ENA', 'B D M S L')],
+    [fillGaps('[P]ERA', 'B D M S L'), fillGaps('[P]ENA', 'B D M S L')],
     [fillGaps('[V]ACA', 'F M P L R'), fillGaps('[B]OLO', 'P D V S N')],
-    [fillGaps('[M]ALA', 'N P T F G'), fillGaps('[L]UVA', 'T P M F G')],
+    [fillGaps('[M]OTO', 'N P L V G'), fillGaps('[L]ATA', 'J P M F G')],
   ),
 ];
 
@@ -34,14 +37,14 @@ const y1 = [
     'EF01LP08',
     [fillGaps('COR[U]JA', 'A E I O V'), fillGaps('CAM[I]SA', 'A E O U L')],
     [fillGaps('[T]OMATE', 'D F P L B'), fillGaps('[P]IPOCA', 'B D T M F')],
-    [fillGaps('CA[V]ALO', 'F B L Z M'), fillGaps('GIRA[F]A', 'V T S L P')],
+    [fillGaps('LU[V]A', 'F B P Z M'), fillGaps('SO[F]Á', 'V T Z L P')],
   ),
   ...slots(
     'regularWords',
     'EF01LP02',
     [dictation('MALA', 'M>N L>T A>O A>E'), dictation('LATA', 'T>D L>J A>O A>E')],
-    [dictation('BOLA', 'B>P B>D O>U L>T'), dictation('VELA', 'V>F V>U E>I L>T')],
-    [dictation('VACA', 'V>F C>G A>O A>E'), dictation('FADA', 'F>V D>T A>O A>E')],
+    [dictation('PENA', 'P>B P>D E>I N>M'), dictation('VELA', 'V>F V>U E>I L>T')],
+    [dictation('VACA', 'V>F C>G A>O A>E'), dictation('FADA', 'F>V D>T A>I A>E')],
     [dictation('BANANA', 'B>P B>D N>M A>O'), dictation('SALADA', 'S>Z D>T D>B A>O')],
     [dictation('JANELA', 'J>X N>M E>I L>T'), dictation('CANETA', 'C>G N>M E>I T>D')],
   ),
@@ -77,7 +80,7 @@ const y2 = [
     'nasals',
     'EF02LP05',
     [dictation('manga', 'n>m a>ã g>c'), dictation('pomba', 'm>n o>õ b>d')],
-    [dictation('balão', 'ã>a o>m o>u'), dictation('pavão', 'ã>a o>m o>u')],
+    [dictation('sabão', 'ã>a o>m o>u'), dictation('pavão', 'ã>a o>m o>u')],
   ),
 ];
 
@@ -99,8 +102,8 @@ const y3 = [
       dictation('sorriso', 'rr>r s>ss s>z', 'Ela abriu um sorriso.'),
     ],
     [
-      dictation('vassoura', 'ss>s ss>ç r>rr', 'A vassoura está atrás da porta.'),
-      dictation('fogueira', 'gu>g gu>qu r>rr', 'A fogueira esquenta a noite.'),
+      dictation('passado', 'ss>s ss>ç o>u', 'Eu viajei no ano passado.'),
+      dictation('foguete', 'gu>g gu>qu e>i', 'O foguete chegou na lua.'),
     ],
   ),
   ...slots(

@@ -28,7 +28,7 @@ function dictatedSentence(sentence: string, asSpoken: string, bySyllable: string
 }
 
 const sentenceA = dictatedSentence('O menino toma suco', 'O MININO TOMA SUCU', 'OMIOTASU');
-const sentenceB = dictatedSentence('A menina come bolo', 'A MININA COMI BOLU', 'AMIAOIBO');
+const sentenceB = dictatedSentence('A menina pede doce', 'A MININA PEDI DOSI', 'AMIAPIOC');
 
 const y1 = [
   ...slots(
@@ -54,12 +54,21 @@ const y1 = [
     'writeWords',
     'EF01LP02',
     [
-      writeWord('gelatina', 'JELATINA', 'GLTA ou GELTNA'),
-      writeWord('limonada', 'LIMUNADA', 'IOAA ou LIMNDA'),
+      writeWord('gelatina', 'A gelatina é de morango.', 'JELATINA', 'GLTA ou GELTNA'),
+      writeWord('limonada', 'A limonada está gelada.', 'LIMUNADA', 'IOAA ou LIMNDA'),
     ],
-    [writeWord('pipoca', 'PIPOKA', 'IOA ou PIPCA'), writeWord('tomate', 'TUMATI', 'OAI ou TOMT')],
-    [writeWord('suco', 'SUKU', 'UO ou SUO'), writeWord('bolo', 'BOLU', 'OO ou BLO')],
-    [writeWord('mel', 'MEU', 'ME ou EU'), writeWord('sal', 'SAU', 'SA ou AU')],
+    [
+      writeWord('pipoca', 'A pipoca pulou na panela.', 'PIPOKA', 'IOA ou PIPCA'),
+      writeWord('tomate', 'Tem tomate na salada.', 'TUMATI', 'OAI ou TOMT'),
+    ],
+    [
+      writeWord('dedo', 'Machuquei o dedo do pé.', 'DEDU', 'EO ou DDO'),
+      writeWord('sino', 'O sino da igreja tocou.', 'CINU', 'IO ou SIO'),
+    ],
+    [
+      writeWord('mel', 'A abelha faz mel.', 'MEU', 'ME ou EU'),
+      writeWord('sal', 'A sopa está sem sal.', 'SAU', 'SA ou AU'),
+    ],
   ),
   ...slots('writeSentence', 'EF01LP02', [sentenceA.words, sentenceB.words]),
   ...slots('writeSentence', 'EF01LP12', [sentenceA.spaces, sentenceB.spaces]),
@@ -76,8 +85,8 @@ const captions: Tasks = [caption('cachorro bola'), caption('macaco banana')];
 
 const note = (situation: string) => ({ name: 'note', says: ['Escreva um bilhete no papel.', situation] });
 const notes: Tasks = [
-  note('Convide o seu amigo Beto para brincar, e diga quando vai ser.'),
-  note('Convide a sua amiga Lia para passear, e diga quando vai ser.'),
+  note('Convide o seu amigo Beto para brincar. Ele precisa saber quando vai ser e quem mandou o bilhete.'),
+  note('Convide a sua amiga Lia para passear. Ela precisa saber quando vai ser e quem mandou o bilhete.'),
 ];
 
 const y2 = [
@@ -95,8 +104,8 @@ const y2 = [
       {
         summary: 'Legenda: formar uma frase sobre as figuras',
         ask: 'A frase conta alguma coisa sobre as figuras, além do nome delas?',
-        passes: 'O gato subiu na casa',
-        fails: 'gato casa',
+        passes: 'Para gato e casa: O gato subiu na casa',
+        fails: 'Para gato e casa: gato casa',
       },
     ),
   ),
@@ -157,10 +166,11 @@ const story = (pictures: string) => ({
   name: 'story',
   says: [
     'Invente uma história com estas três figuras. Escreva no papel umas cinco linhas, com começo, meio e fim.',
+    'Ponha nela um problema ou uma surpresa. Use letras maiúsculas e minúsculas.',
   ],
   pictures,
 });
-const stories: Tasks = [story('menina gato árvore'), story('menino cachorro chuva')];
+const stories: Tasks = [story('menina gato árvore'), story('menino cachorro chave')];
 
 const y3 = [
   ...slots(
@@ -170,7 +180,7 @@ const y3 = [
       stories,
       {
         summary: 'História: apresentar personagem e lugar ou momento',
-        ask: 'O começo diz de quem é a história, e onde ou quando ela acontece?',
+        ask: 'O começo diz quem é o personagem, e onde ou quando a história acontece?',
         passes: 'Um dia, um pato foi ao lago.',
         fails: 'Pato, lago e sapo.',
       },
@@ -195,7 +205,7 @@ const y3 = [
       stories,
       {
         summary: 'História: ligar os acontecimentos',
-        ask: 'A criança usou duas palavras de ligação diferentes, como depois, então, mas, quando ou porque?',
+        ask: 'A criança usou duas palavras de ligação diferentes, como depois, então, mas ou porque? Não vale “e aí”.',
         passes: 'Nadou, mas cansou. Depois dormiu.',
         fails: 'Nadou e aí cansou e aí dormiu.',
       },

@@ -2,17 +2,17 @@ import { parseWords, type Word } from './notation';
 import { gamePseudowords, gameWords } from './words/games';
 import { itemPseudowords, itemWords } from './words/items';
 import { clearPictures, namedPictures } from './words/pictures';
-import { storyWords } from './words/stories';
+import { spokenWords } from './words/spoken';
 
 export type { Syllable, Word } from './notation';
 
 export const lexicon: Word[] = [
   ...parseWords(clearPictures, { isClear: true }),
-  ...[namedPictures, gameWords, storyWords, itemWords].flatMap((list) => parseWords(list)),
+  ...[namedPictures, gameWords, itemWords, spokenWords].flatMap((list) => parseWords(list)),
   ...[itemPseudowords, gamePseudowords].flatMap((list) => parseWords(list, { isPseudoword: true })),
 ];
 
-const byText = new Map(lexicon.map((entry) => [entry.text, entry] as const).reverse());
+const byText = new Map(lexicon.map((entry) => [entry.text, entry] as const));
 
 /** A word by its spelling, in any letter case. */
 export function findWord(text: string): Word | undefined {

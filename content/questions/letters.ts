@@ -84,7 +84,8 @@ export function letterOfFirstSound(target: string, letter: string, others: strin
     `"${target}" does not start with ${letter}`,
   );
   ensure(!listOf(others).some(spells), `one of "${others}" can also spell the first sound of "${target}"`);
-  const prompt = ['Toque no cartão que faz o primeiro som de:', target].map(sayText);
+  const card = letter.length === 1 ? 'na letra' : 'no cartão';
+  const prompt = [`Toque ${card} que faz o primeiro som de:`, target].map(sayText);
   return {
     format: 'letterOfFirstSound',
     focus: target,
@@ -189,6 +190,7 @@ export function letterValue(letter: string, like: string, cards: string): Built<
           sayText('tem o mesmo som do começo de:'),
           sayText(like),
         ],
+        stimulus: { text: letter },
       },
       right.map((text) => printed(text)),
       wrong.map((text) => printed(text, { kind: 'otherLetterValue' })),

@@ -100,12 +100,14 @@ export function wordToPicture(text: string, others: string): Built<ChoiceQuestio
 const ALOUD = {
   word: {
     instruction: 'Leia esta palavra em voz alta.',
-    criterion: 'A criança leu a palavra certa, sem ajuda? Vale ler devagar e vale o sotaque.',
+    criterion:
+      'A criança leu a palavra certa, sem ajuda? Vale ler devagar e do jeito que ela fala no dia a dia.',
     summary: (text: string) => `Ler ${text.toUpperCase()} em voz alta`,
   },
   pseudoword: {
     instruction: 'Esta palavra é inventada. Leia em voz alta.',
-    criterion: 'A criança leu todos os sons, sem trocar nenhum? Vale ler devagar e vale o sotaque.',
+    criterion:
+      'A criança leu todos os sons, sem trocar nenhum? Vale ler devagar e do jeito que ela fala no dia a dia.',
     summary: (text: string) => `Ler a palavra inventada ${text.toUpperCase()}`,
   },
   sentence: {

@@ -53,7 +53,7 @@ export function countSyllables(target: string): Built<ChoiceQuestion> {
       prompt: [
         sayText(`A palavra ${example} tem ${count === 2 ? 'três' : 'dois'} pedaços:`),
         ...saySyllablesOf(example),
-        sayText('Agora é sua vez. Toque no cartão com uma bolinha para cada pedaço de:'),
+        sayText('Agora é sua vez. Cada bolinha é um pedaço. Toque no cartão que mostra quantos pedaços tem:'),
         sayText(target),
       ],
       stimulus: { pictures: [pictureOf(target)] },

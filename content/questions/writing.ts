@@ -38,12 +38,17 @@ export function judgeWriting(
 }
 
 /** Judged on alphabetic writing, not on spelling: KAZA passes. */
-export function writeWord(text: string, passes: string, fails: string): Built<AdultQuestion> {
-  const task = { name: text, says: ['Escreva no papel, do seu jeito, a palavra:', text] };
+export function writeWord(
+  text: string,
+  sentence: string,
+  passes: string,
+  fails: string,
+): Built<AdultQuestion> {
+  const task = { name: text, says: [sentence, 'Escreva no papel, do seu jeito, só a palavra:', text] };
   return {
     ...judgeWriting(task, {
       summary: `Escrever ${text.toUpperCase()} no papel, com uma letra para cada som`,
-      ask: `A palavra ${text} tem uma letra para cada som? Vale outra letra de mesmo som.`,
+      ask: `Ao escrever ${text}, a criança pôs uma letra para cada som? Vale outra letra de mesmo som.`,
       passes: `${text.toUpperCase()} ou ${passes}`,
       fails,
     }),

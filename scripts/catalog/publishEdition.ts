@@ -21,7 +21,7 @@ const PAGE_SIZE = 1000;
 const ITEM_COLUMNS =
   'id, area_key, school_years, kind, prompt_audio_url, options, answer, difficulty, form, slot, subskill, curriculum_codes, summary, retired';
 const ACTIVITY_COLUMNS =
-  'id, title, area_key, type, school_years, min_level, max_level, difficulty, minutes, subskills, curriculum_codes, content_url, printable_pdf_url, preview_urls, retired';
+  'id, title, area_key, type, school_years, min_level, max_level, difficulty, minutes, subskills, curriculum_codes, content_url, printable_pdf_url, preview_urls, letter_pairs, retired';
 
 async function readAll<Row>(
   page: (from: number, to: number) => PromiseLike<{ data: Row[] }>,

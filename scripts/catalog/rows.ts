@@ -1,5 +1,6 @@
 import type { Json } from '@shared/database.types';
 
+import { letterPairsOf } from '@/content/activities/letterPairs';
 import type { Catalog } from '@/content/catalog';
 import type { AuthoredActivity } from '@/types/activity.types';
 import type { MediaRef, QuizItem } from '@/types/question.types';
@@ -11,8 +12,10 @@ function quizItemRow(item: QuizItem, files: FileCollector) {
   const { question } = item;
   const [opening] = question.prompt;
   if (!opening) throw new Error(`The item ${item.id} has no prompt.`);
-  const options: Json = JSON.parse(files.toPublishedJson({ ...question, kind: undefined, key: undefined }));
-  const answer: Json = 'key' in question ? { key: question.key } : {};
+  const options: NonNullable<Json> = JSON.parse(
+    files.toPublishedJson({ ...question, kind: undefined, key: undefined }),
+  );
+  const answer: NonNullable<Json> = 'key' in question ? { key: question.key } : {};
   return {
     id: item.id,
     area_key: item.areaKey,
@@ -53,6 +56,7 @@ function activityRow(activity: AuthoredActivity, files: FileCollector) {
     content_url: files.add(Buffer.from(files.toPublishedJson(activity.content)), 'content.json'),
     printable_pdf_url: files.isBuilt(sheet) ? files.addBuilt(sheet) : null,
     preview_urls: previewsOf(activity.id, files),
+    letter_pairs: letterPairsOf(activity),
     retired: false,
   };
 }

@@ -1,17 +1,11 @@
 import { parse } from 'node:path';
 
 import { catalog } from '@/content/catalog';
-import type { Speech } from '@/types/question.types';
+import { speechesIn } from '@/content/checks/texts';
 
 import { main } from '../lib/run';
 import { CONTENT_FOLDERS } from './paths';
 import { recordingsIn } from './recipes';
-import { isSpeech } from './speech';
-
-function speechesIn(value: unknown): Speech[] {
-  if (isSpeech(value)) return [value];
-  return typeof value === 'object' && value !== null ? Object.values(value).flatMap(speechesIn) : [];
-}
 
 /** The script for a recording session: a line for each clip that has no recording yet, the diagnostic's first. */
 main(async () => {

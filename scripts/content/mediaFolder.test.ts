@@ -96,6 +96,12 @@ describe('building', () => {
     await expect(buildMedia(ball, folders)).rejects.toThrow(cause);
   });
 
+  test('the voice gets each sentence on a line of its own, and so pauses between them', async () => {
+    const story = say('O gato dorme. Ele ronca.');
+    await buildMedia(story, folders);
+    expect(built(story.clip)).toBe('voice: o gato dorme.\nele ronca.');
+  });
+
   test('an unknown picture is named', async () => {
     await expect(buildMedia(noto('saci'), folders)).rejects.toThrow('no picture named "saci"');
   });

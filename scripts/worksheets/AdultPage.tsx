@@ -71,7 +71,8 @@ export function AdultPage({ activity, exercises }: { activity: AuthoredActivity;
               <th>{exercise.number}</th>
               <td>{scriptOf(exercise)}</td>
               <th>{answerOf(exercise.round)}</th>
-              <td>{exercise.round.hint.map(({ text }) => text).join(' ')}</td>
+              {/* What follows a hint's first part is respelled for a voice. */}
+              <td>{exercise.round.hint[0]?.text}</td>
               <td>
                 <span className="box" />
               </td>

@@ -66,7 +66,7 @@ function TraceLine({ letters }: { letters: string }) {
 
 function Work({ exercise: { round, task, options } }: { exercise: Exercise }) {
   if (round.kind === 'trace') return <TraceLine letters={round.letters} />;
-  if (round.kind === 'choice' || task === 'number')
+  if (round.kind === 'choice' || (task !== 'fillIn' && task !== 'write'))
     return <Cards faces={options} boxed={task !== 'circle'} />;
   // Every gap has room for the longest tile, so its width gives nothing away.
   const width = `${7 + 3.2 * Math.max(...options.map(({ value }) => value.length))}mm`;

@@ -5,14 +5,11 @@ import type { MediaRef } from '@/types/question.types';
 
 import { CONTENT_FOLDERS } from '../content/paths';
 
-/** Above 1, pale colours darken enough to survive a photocopier. */
-const GAMMA = 1.25;
-
 function greyOf(hex: string): string {
   const digits = hex.length === 3 ? hex.replace(/./g, '$&$&') : hex;
   const channel = (at: number) => parseInt(digits.slice(at, at + 2), 16) / 255;
   const luma = 0.299 * channel(0) + 0.587 * channel(2) + 0.114 * channel(4);
-  return Math.round(255 * luma ** GAMMA)
+  return Math.round(255 * luma)
     .toString(16)
     .padStart(2, '0')
     .repeat(3);

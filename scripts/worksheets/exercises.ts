@@ -19,8 +19,10 @@ const LONGEST_TO_COPY = 16;
 function taskOf(round: Round): PaperTask {
   if (round.kind === 'trace') return 'trace';
   const longest = Math.max(...round.options.map(({ text = '' }) => text.length));
-  if (round.kind === 'choice') return longest > LONGEST_TO_CIRCLE ? 'tick' : 'circle';
-  if (longest > LONGEST_TO_COPY || round.options.some(({ picture }) => picture)) return 'number';
+  const canBeCopied = longest <= LONGEST_TO_COPY && !round.options.some(({ picture }) => picture);
+  if (round.kind === 'choice' || (!canBeCopied && round.key.length === 1))
+    return longest > LONGEST_TO_CIRCLE ? 'tick' : 'circle';
+  if (!canBeCopied) return 'number';
   return round.frame ? 'fillIn' : 'write';
 }
 

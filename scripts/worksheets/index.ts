@@ -15,7 +15,7 @@ import { worksheetHtml } from './Worksheet';
 const SHEETS = join(CONTENT_FOLDERS.media, 'sheets');
 /** What each sheet was built from, so that an unchanged one is left alone. */
 const FINGERPRINTS = join(SHEETS, 'fingerprints.json');
-const PREVIEW_WIDTH = 560;
+const PREVIEW_WIDTH = 500;
 
 interface Sheet {
   id: string;
@@ -37,21 +37,40 @@ async function printSheet(page: Page, sheet: Sheet): Promise<void> {
       ...Array.from(document.images, (image) => image.decode()),
     ]);
   }, sheet);
-  await page.pdf({ path: join(SHEETS, `${sheet.id}.pdf`), preferCSSPageSize: true, printBackground: true });
+  const path = join(SHEETS, `${sheet.id}.pdf`);
+  await page.pdf({ path, preferCSSPageSize: true, printBackground: true });
+  execFileSync('qpdf', [
+    '--object-streams=generate',
+    '--recompress-flate',
+    '--compression-level=9',
+    '--replace-input',
+    path,
+  ]);
 }
 
 function drawPreviews(id: string): void {
   const stem = join(SHEETS, id);
   const size = ['-scale-to-x', String(PREVIEW_WIDTH), '-scale-to-y', '-1'];
   execFileSync('pdftoppm', ['-png', '-gray', ...size, `${stem}.pdf`, stem]);
-  // Sixteen greys look the same on a phone, at a third of the size.
+  // Four greys are enough for a preview, at a fraction of the size.
   const pages = filesOf(id).filter((file) => file.endsWith('.png'));
-  execFileSync('mogrify', ['-strip', '-colorspace', 'Gray', '-depth', '4', '-quality', '90', ...pages]);
+  execFileSync('mogrify', [
+    '-strip',
+    '+dither',
+    '-colorspace',
+    'Gray',
+    '-posterize',
+    '4',
+    '-depth',
+    '2',
+    '-quality',
+    '90',
+    ...pages,
+  ]);
 }
 
-/** Writes the PDF and page images of each activity that changed, and removes those of activities that are gone. */
-export async function buildWorksheets(): Promise<void> {
-  mkdirSync(SHEETS, { recursive: true });
+/** Each activity's sheet as it should be, and the fingerprints of those built. */
+export function surveyWorksheets() {
   const built: Record<string, string> = existsSync(FINGERPRINTS)
     ? JSON.parse(readFileSync(FINGERPRINTS, 'utf8'))
     : {};
@@ -63,6 +82,13 @@ export async function buildWorksheets(): Promise<void> {
     const fingerprint = fingerprintOf(styles + html);
     return { id: activity.id, title: activity.title, html, fingerprint };
   });
+  return { built, sheets };
+}
+
+/** Writes the PDF and page images of each activity that changed, and removes those of activities that are gone. */
+export async function buildWorksheets(): Promise<void> {
+  mkdirSync(SHEETS, { recursive: true });
+  const { built, sheets } = surveyWorksheets();
   const saveFingerprints = () =>
     writeFileSync(FINGERPRINTS, `${JSON.stringify(built, Object.keys(built).sort(), 1)}\n`);
 

@@ -87,6 +87,11 @@ main[data-type='game'] section {
   flex-direction: column;
 }
 
+main[data-type='text'] {
+  font-size: 13pt;
+  line-height: 1.28;
+}
+
 /* A story has its own page, a scene to a row. */
 .book {
   display: grid;
@@ -176,6 +181,9 @@ table {
 .key thead th {
   border-bottom: 1.5px solid #000;
   white-space: nowrap;
+}
+.key td:first-of-type {
+  width: 40%;
 }
 .key .box {
   margin: auto;

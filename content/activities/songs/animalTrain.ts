@@ -24,7 +24,7 @@ export const animalTrain = song({
   ],
   lyrics: [
     'Lá vem vin-do_o trem da ser-ra,',
-    'vem cha-man-do: pi-u-í!',
+    'a-pi-tan-do por a-qui.',
     'O ma-ca-co le-va_o bo-lo,',
     'le-va_o sa-po_a-ba-ca-xi.',
     'Mas no mei-o do ca-mi-nho',

@@ -54,7 +54,7 @@ function stressOf(syllables: string[]): number {
 
 function syllablesOf(line: string) {
   const sung: { text: string; isStressed: boolean }[] = [];
-  for (const word of line.split(/(?<=[ _])/)) {
+  for (const word of line.split(/(?<=[^—][ _])/)) {
     const syllables = word.split('-');
     syllables.forEach((text, index) => {
       const joined = sung.at(-1)?.text.endsWith('_') ? sung.pop() : undefined;

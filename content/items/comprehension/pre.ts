@@ -38,7 +38,7 @@ export const pre = [
       listen(
         'A vaca viu o porco acordar o cavalo.',
         'Quem acordou outro bicho?',
-        'porco | vaca cavalo galo ovelha cachorro',
+        'porco | vaca cavalo pato ovelha cachorro',
       ),
     ],
   ),
@@ -105,7 +105,7 @@ export const pre = [
       ),
       listen(
         'A Ana foi cheirar uma flor. Um bichinho saiu voando, zumbiu e deu uma picada nela.',
-        'Que bicho estava na flor?',
+        'Que bicho era esse?',
         'abelha | ~borboleta ~formiga ~cobra sapo minhoca',
       ),
     ],

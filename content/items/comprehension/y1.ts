@@ -51,12 +51,12 @@ export const y1 = [
     ],
     [
       read(
-        'LIA NÃO TEM BOLA, SÓ TEM DADO E ROBÔ.',
+        'LIA TEM DADO E ROBÔ, MAS NÃO TEM BOLA.',
         'Quais são os dois brinquedos da menina?',
         'dado robô | bola tambor trem carro',
       ),
       read(
-        'LEO NÃO COME OVO, SÓ COME BOLO E UVA.',
+        'IVO COME BOLO E UVA, MAS NÃO COME OVO.',
         'Quais são as duas comidas do menino?',
         'bolo uva | ovo pão banana pipoca',
       ),
@@ -84,7 +84,7 @@ export const y1 = [
         'luva | boné meia chave livro bota',
       ),
       read(
-        'MAMÃE, SEU ANEL ESTÁ NA MALA. SUA CANETA ESTÁ NA MESA. BEIJO, IVO.',
+        'MAMÃE, SEU ANEL ESTÁ NA MALA. SUA CANETA ESTÁ NA MESA. BEIJO, EVA.',
         'O que a mãe vai achar na mala?',
         'anel | caneta meia chave livro vestido',
       ),

@@ -14,7 +14,7 @@ export const y2 = [
       readThenPickPicture(
         'Tem duas asas, mas não é um bicho.',
         'De qual figura a frase está falando?',
-        'avião | ~coruja ~morcego ~abelha ~carro ~pato',
+        'avião | ~coruja ~morcego ~abelha ~carro ~trem',
       ),
     ],
     [
@@ -90,8 +90,9 @@ export const y2 = [
         'O que o sapo come',
         {
           'Onde o sapo mora': 'notInText',
-          'Como é a língua do sapo': 'detailForWhole',
+          'Como são as moscas': 'detailForWhole',
           'O que a minhoca come': 'matchedOneWord',
+          'Onde a minhoca mora': 'matchedOneWord',
         },
       ),
       readThenPickPhrase(
@@ -100,8 +101,9 @@ export const y2 = [
         'Onde o tatu mora',
         {
           'O que o tatu come': 'notInText',
-          'Como são as unhas do tatu': 'detailForWhole',
+          'As unhas do tatu': 'detailForWhole',
           'Onde a onça mora': 'matchedOneWord',
+          'O que a onça come': 'matchedOneWord',
         },
       ),
     ],

@@ -63,7 +63,7 @@ export const y3 = [
         {
           'As formigas cortam folhas': 'detailForWhole',
           'As formigas vigiam o formigueiro': 'detailForWhole',
-          'As formigas gostam de açúcar': 'notInText',
+          'As formigas vivem em toda parte': 'notInText',
         },
       ),
       readThenPickPhrase(
@@ -73,7 +73,7 @@ export const y3 = [
         {
           'O coqueiro dá uma água gostosa': 'detailForWhole',
           'O coqueiro ajuda a cobrir casas': 'detailForWhole',
-          'O coqueiro cresce na praia': 'notInText',
+          'O coqueiro tem vida longa': 'notInText',
         },
       ),
     ],
@@ -92,14 +92,14 @@ export const y3 = [
   ]),
   ...slots('wordInContext', 'EF35LP05', [
     readThenPickWord(
-      'Marta subiu o morro carregando duas sacolas. Chegou tão fatigada que deitou na rede e nem quis saber de jantar.',
-      'No texto, o que quer dizer fatigada?',
-      'cansada | ~faminta ~pesada animada atrasada zangada',
+      'Marta subiu o morro carregando duas sacolas. Chegou tão moída que deitou na rede e nem quis saber de jantar.',
+      'No texto, o que quer dizer moída?',
+      'cansada | ~picada ~ralada ~pesada animada atrasada',
     ),
     readThenPickWord(
-      'Depois de dias de chuva, a água do rio voltou a ficar límpida. Dava para ver cada pedrinha lá no fundo.',
-      'No texto, o que quer dizer límpida?',
-      'clara | ~funda ~dura gelada escura rápida',
+      'O irmão rasgou o desenho de Clara. Ela ficou tão azeda que bateu a porta e nem quis falar com ele.',
+      'No texto, o que quer dizer azeda?',
+      'zangada | ~estragada ~salgada ~rasgada animada atrasada',
     ),
   ]),
   ...slots(
@@ -107,35 +107,37 @@ export const y3 = [
     'EF35LP04',
     [
       readThenPickWord(
-        'Dona Célia pôs as luvas e pediu que Tito segurasse o Rex. Ela olhou a pata machucada, fez um curativo e receitou um remédio.',
-        'O Rex é o quê?',
-        'cachorro | ~médico ~menino ~remédio boneco vizinho',
+        'Dona Célia pôs as luvas e pediu que Tito segurasse o Chico. Ela olhou a pata machucada, fez um curativo e receitou um remédio.',
+        'O Chico é o quê?',
+        'cachorro | ~médico ~menino ~remédio peixe vizinho',
       ),
       readThenPickWord(
         'Seu Jorge acordou cedo e empurrou o Valente para a água. Sentou nele, remou até o meio do rio e jogou a rede.',
         'O Valente é o quê?',
-        'barco | ~peixe ~cavalo ~pescador cachorro vizinho',
+        'barco | ~peixe ~cavalo ~pescador ~remo carro',
       ),
     ],
     [
       readThenPickPhrase(
-        'Leo saiu de casa com sol. Voltou da escola com a roupa e a mochila pingando, pulando as poças da rua.',
+        'Ivo saiu de casa com sol. Voltou da escola com a roupa e a mochila pingando, pulando as poças da rua.',
         'O que aconteceu?',
         'Choveu no caminho',
         {
-          'Leo lavou a mochila': 'matchedOneWord',
+          'Ivo lavou a mochila': 'matchedOneWord',
           'Fez sol o dia inteiro': 'matchedOneWord',
           'Faltou água no bairro': 'notInText',
+          'Ivo perdeu a aula': 'notInText',
         },
       ),
       readThenPickPhrase(
-        'Eva via televisão à noite. De repente, a tela, a casa e a rua ficaram escuras. O pai foi buscar uma vela.',
+        'Eva via televisão. De repente, a casa e a rua escureceram. O pai acendeu uma vela.',
         'O que aconteceu?',
         'Faltou energia no bairro',
         {
           'A televisão de Eva quebrou': 'matchedOneWord',
           'O pai fez aniversário': 'matchedOneWord',
           'Chegou uma visita': 'notInText',
+          'Eva fechou os olhos e dormiu': 'notInText',
         },
       ),
     ],
