@@ -14,6 +14,7 @@ const activity = (id, areaKey = 'spelling') => ({
   maxLevel: 4,
   difficulty: 2,
   subskills: [],
+  letterPairs: ['B/P', 'F/V'],
 });
 
 const item = (activityId, fields = {}) => ({
@@ -55,7 +56,7 @@ describe('the reason on a card', () => {
     const words = Object.keys(written);
     const quizItems = words.map((id) => ({
       id,
-      subskill: id === 'CAMPO' ? 'nasals' : 'voicedPairs',
+      areaKey: 'spelling',
       question: { kind: 'tiles', key: [...id], options: [...id].map((text) => ({ text, value: text })) },
     }));
     const responses = words.map((itemId) => ({
@@ -71,8 +72,8 @@ describe('the reason on a card', () => {
     expect(reasonAfter({ BOLA: 'POLA', VACA: 'FACA', FOCA: 'VOCA' })).toBe('Porque trocou F e V no ditado.');
   });
 
-  test('names the sub-skill when no swap was seen in it', () => {
-    expect(reasonAfter({ VACA: null, CAMPO: 'CAMBO' })).toMatch(/^Porque ainda é difícil escolher entre P/);
+  test('names the sub-skill when the activity practises other letters than those swapped', () => {
+    expect(reasonAfter({ VACA: null, TATU: 'DADU' })).toMatch(/^Porque ainda é difícil diferenciar P/);
   });
 });
 
@@ -92,6 +93,17 @@ test('an empty area says why it is empty', () => {
   ];
   const planItems = weak.flatMap((areaKey) => [1, 2, 3, 4].map((n) => item(areaKey + n, { areaKey })));
   expect(gapWith({ catalog: [activity('a')], planItems, results })).toEqual({ kind: 'queued' });
+});
+
+test('areas follow the stored plan, and an empty one keeps its place by need', () => {
+  const results = ['letters', 'decoding', 'spelling'].map((areaKey) => ({
+    areaKey,
+    level: 2,
+    percentCorrect: 50,
+  }));
+  const planItems = [item('s'), item('l', { areaKey: 'letters', priority: 2 })];
+  const { areas } = view({ results, planItems, catalog: [activity('s'), activity('l', 'letters')] });
+  expect(areas.map(({ standing }) => standing.areaKey)).toEqual(['spelling', 'decoding', 'letters']);
 });
 
 test('a plan is outdated once a rested activity has come back', () => {

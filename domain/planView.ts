@@ -57,6 +57,13 @@ function gapIn(standing: AreaStanding, supply: Supply): AreaGap {
   return { kind: isFull && !isWeak(standing.level) ? 'queued' : 'refilling' };
 }
 
+/** Offline, levels move while the plan stays, and its steps must still count upwards. An empty area keeps its place. */
+function inStepOrder(byNeed: PlanArea[]): PlanArea[] {
+  const start = (area: PlanArea) => area.steps[0]?.position ?? 0;
+  const filled = byNeed.filter(({ gap }) => !gap).sort((a, b) => start(a) - start(b));
+  return byNeed.map((area) => (area.gap ? area : (filled.shift() ?? area)));
+}
+
 function reasonToReassess({ child, assessments }: ChildRecord, now: Date): 'newYear' | 'due' | null {
   const latest = completedAssessments(assessments).at(-1);
   if (!latest || assessments.some(({ status }) => status === 'inProgress')) return null;
@@ -79,16 +86,14 @@ export function viewPlan(
   const steps = openEntries(record, catalog).map((entry, index): PlanStep => ({
     ...entry,
     position: index + 1,
-    reason: explainReason(entry.item, evidence),
+    reason: explainReason(entry.item, entry.activity.letterPairs, evidence),
   }));
-  const placeOf = (area: PlanArea) =>
-    area.steps[0]?.position ?? (isWeak(area.standing.level) ? 0 : steps.length + 1);
-  const areas = plannedAreas(record, supply.schoolYear)
-    .map((standing): PlanArea => {
+  const areas = inStepOrder(
+    plannedAreas(record, supply.schoolYear).map((standing): PlanArea => {
       const own = steps.filter(({ item }) => item.areaKey === standing.areaKey);
       return { standing, steps: own, gap: own.length > 0 ? null : gapIn(standing, supply) };
-    })
-    .sort((a, b) => placeOf(a) - placeOf(b));
+    }),
+  );
   const done = oldestFirst(record.planItems.filter(({ status }) => status === 'done')).reverse();
 
   return {

@@ -68,5 +68,7 @@ export interface Activity extends ActivityFacts {
   printablePdfUrl: MediaRef | null;
   /** The PDF's pages as images, since Android's WebView shows no PDFs. */
   previewUrls: MediaRef[];
+  /** The letters that it has the child tell apart, as "F/V". */
+  letterPairs: string[];
   retired: boolean;
 }

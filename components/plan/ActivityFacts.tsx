@@ -1,6 +1,6 @@
 import type { ActivityType } from '@shared/vocabulary';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Icon, type IconName } from '@/components/common/Icon';
 import { Row } from '@/components/common/Row';
@@ -29,13 +29,16 @@ function Fact({ icon, text }: { icon: IconName; text: string }) {
 export function ActivityFacts({ activity }: { activity: Activity }) {
   const { t } = useTranslation();
   return (
-    <Row wrap gap={2} style={styles.facts}>
+    <View style={styles.facts}>
       <Fact icon="target" text={t(`common.areas.${activity.areaKey}`)} />
       <Fact icon={TYPE_ICONS[activity.type]} text={t(`common.activityTypes.${activity.type}`)} />
       <Fact icon="clock" text={t('plan.minutes', { minutes: activity.minutes })} />
       {!!activity.printablePdfUrl && <Fact icon="printer" text={t('plan.printable')} />}
-    </Row>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ facts: { columnGap: 12 }, fact: { flexShrink: 1 } });
+const styles = StyleSheet.create({
+  facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 12, rowGap: 2 },
+  fact: { flexShrink: 1 },
+});

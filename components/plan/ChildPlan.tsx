@@ -43,7 +43,13 @@ export function ChildPlan({ record, focus, onRise }: Props) {
       <UpdateNotice {...update} />
       {view.reassess && <ReassessNotice childId={record.child.id} why={view.reassess} />}
       {next && <NextActivity step={next} onSkip={setSkipping} />}
-      <PlanList key={focus} view={view} focus={focus} onSkip={setSkipping} />
+      <PlanList
+        key={focus}
+        view={view}
+        focus={focus}
+        isUpdating={update.state === 'working'}
+        onSkip={setSkipping}
+      />
       {skipping && <SkipSheet entry={skipping} onClose={() => setSkipping(null)} />}
     </>
   );

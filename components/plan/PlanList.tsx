@@ -1,13 +1,15 @@
 import { ACTIVITY_TYPES, type ActivityType, type AreaKey } from '@shared/vocabulary';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/common/Button';
 import { Chips } from '@/components/common/Chips';
 import { Notice } from '@/components/common/Notice';
+import { Fill, Row } from '@/components/common/Row';
 import { Words } from '@/components/common/Words';
 import type { PlanEntry, PlanStep, PlanView } from '@/domain/planView';
+import { usePalette } from '@/hooks/usePalette';
 import { space } from '@/utils/tokens';
 
 import { AreaSection } from './AreaSection';
@@ -19,10 +21,12 @@ interface Props extends Pick<StepProps, 'onSkip'> {
   view: PlanView;
   /** The area that the list opens on. */
   focus?: AreaKey;
+  isUpdating: boolean;
 }
 
-export function PlanList({ view, focus, onSkip }: Props) {
+export function PlanList({ view, focus, isUpdating, onSkip }: Props) {
   const { t } = useTranslation();
+  const palette = usePalette();
   const [areaKey, setAreaKey] = useState<AreaKey | null>(focus ?? null);
   const [type, setType] = useState<ActivityType | null>(null);
 
@@ -53,9 +57,15 @@ export function PlanList({ view, focus, onSkip }: Props) {
   return (
     <>
       <View style={styles.filters}>
-        <Words variant="heading" aria-live="polite">
-          {t('plan.open', { count: view.steps.filter(matches).length })}
-        </Words>
+        <Row>
+          <Fill>
+            {' '}
+            <Words variant="heading" aria-live="polite">
+              {t('plan.open', { count: view.steps.filter(matches).length })}
+            </Words>
+          </Fill>
+          {isUpdating && <ActivityIndicator aria-label={t('plan.update.working')} color={palette.green} />}
+        </Row>
         <Chips
           strip
           label={t('plan.filter.area')}

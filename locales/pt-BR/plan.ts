@@ -71,6 +71,7 @@ export const plan = {
     failed: { title: 'Não deu para montar o plano', message: 'As respostas estão guardadas. Tente de novo.' },
   },
   update: {
+    working: 'Buscando novas atividades',
     offline: 'Sem internet. As novas atividades chegam quando ela voltar.',
     failed: 'Não deu para buscar novas atividades. Este plano continua valendo.',
   },

@@ -68,6 +68,7 @@ export async function fetchActivities(client: Supabase): Promise<Activity[]> {
     contentUrl: row.content_url,
     printablePdfUrl: row.printable_pdf_url,
     previewUrls: row.preview_urls,
+    letterPairs: row.letter_pairs,
     retired: row.retired,
   }));
 }

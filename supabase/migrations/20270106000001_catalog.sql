@@ -44,6 +44,7 @@ create table public.activities (
   subskills text[] not null default '{}',
   difficulty integer not null check (difficulty between 1 and 4),
   preview_urls text[] not null default '{}',
+  letter_pairs text[] not null default '{}',
   retired boolean not null default false
 );
 

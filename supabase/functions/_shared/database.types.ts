@@ -46,6 +46,7 @@ export type Database = {
           curriculum_codes: string[];
           difficulty: number;
           id: string;
+          letter_pairs: string[];
           max_level: number;
           min_level: number;
           minutes: number;
@@ -64,6 +65,7 @@ export type Database = {
           curriculum_codes?: string[];
           difficulty: number;
           id: string;
+          letter_pairs?: string[];
           max_level: number;
           min_level: number;
           minutes: number;
@@ -81,6 +83,7 @@ export type Database = {
           curriculum_codes?: string[];
           difficulty?: number;
           id?: string;
+          letter_pairs?: string[];
           max_level?: number;
           min_level?: number;
           minutes?: number;
