@@ -6,8 +6,8 @@ import { font } from '@/utils/tokens';
 export function loadAdultFonts(): Promise<void> {
   return loadAsync({
     ...Feather.font,
-    [font.adult]: require('@expo-google-fonts/urbanist/500Medium/Urbanist_500Medium.ttf'),
-    [font.adultBold]: require('@expo-google-fonts/urbanist/700Bold/Urbanist_700Bold.ttf'),
+    [font.adult]: require('@/assets/fonts/Urbanist_500Medium.ttf'),
+    [font.adultBold]: require('@/assets/fonts/Urbanist_700Bold.ttf'),
   });
 }
 
