@@ -2,7 +2,7 @@ import type { Mistake, MistakeKind, QuizItem, TilesQuestion } from '@/types/ques
 import type { ItemResponse } from '@/types/records.types';
 import { t } from '@/utils/i18n';
 
-import { classifySpelling } from './spelling';
+import { classifySpelling, type SpellingMistake } from './spelling';
 
 /** Kinds in which two letters stand in for each other, in either direction. */
 const SWAPS: MistakeKind[] = ['voicing', 'similarLetters', 'vowelSwap'];
@@ -12,7 +12,14 @@ export function readTiles({ frame, options }: TilesQuestion, values: string[]): 
   const placed = [...values];
   const pieces = frame?.map((fixed) => fixed ?? placed.shift() ?? '') ?? values;
   const areWords = options.some(({ text }) => text === undefined || /[aeiou][^aeiou]+[aeiou]/i.test(text));
-  return pieces.join(areWords ? ' ' : '');
+  return areWords ? pieces.join(' ') : pieces.join('').toUpperCase();
+}
+
+/** Spelling has no class for one vowel in another's place, but wrong options do, and the two must add up. */
+function toMistake({ kind, expected, written }: SpellingMistake): Mistake {
+  if (kind === 'other' && Math.max(expected.length, written.length) > 2) return { kind };
+  const swapsVowels = kind === 'other' && /^[AEIOU]{2}$/.test(expected + written);
+  return { kind: swapsVowels ? 'vowelSwap' : kind, letters: [expected, written] };
 }
 
 /** What a wrong answer suggests. "Não sei" and an adult's verdict suggest nothing. */
@@ -23,7 +30,7 @@ export function mistakesIn({ question }: QuizItem, { answer, correct }: ItemResp
     .flatMap((value) => question.options.find((option) => option.value === value)?.suggests ?? []);
   if (question.kind === 'choice' || (question.key.length === 1 && suggested.length > 0)) return suggested;
   return classifySpelling(readTiles(question, answer.values), readTiles(question, question.key)).map(
-    ({ kind, expected, written }) => (kind === 'other' ? { kind } : { kind, letters: [expected, written] }),
+    toMistake,
   );
 }
 
@@ -35,6 +42,6 @@ export function describeMistake({ kind, letters }: Mistake): string {
   if (!expected || !taken) return t('skills.withLetters.one', { name, letter: expected || taken });
   if (!SWAPS.includes(kind) && kind !== 'other')
     return t('skills.withLetters.instead', { name, expected, taken });
-  const [first, second] = [...letters].sort();
+  const [first, second] = expected < taken ? [expected, taken] : [taken, expected];
   return t('skills.withLetters.swap', { first, second });
 }

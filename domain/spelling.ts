@@ -29,6 +29,8 @@ const LIKENESS: Record<StepKind, number> = {
   other: 0,
 };
 
+const isUnexplained = (kind: StepKind) => kind === 'other' || kind === 'addition';
+
 /**
  * Any two words share a few letters by chance. One habit may wear a word down a long way (BNC for
  * BONECA), but the more kinds of change it takes, the more of the word must be left standing.
@@ -36,7 +38,7 @@ const LIKENESS: Record<StepKind, number> = {
 function likenessNeeded(steps: Step[]): number {
   const changes = steps.map(({ kind }) => kind).filter((kind) => kind !== 'same' && kind !== 'accent');
   const habits = new Set(changes);
-  const unexplained = changes.filter((kind) => kind === 'other' || kind === 'addition');
+  const unexplained = changes.filter(isUnexplained);
   if (habits.size === 1 && unexplained.length <= 1) return 0.4;
   const soundChanges = [...habits].filter((kind) => LIKENESS[kind] < 1);
   return soundChanges.length <= 1 && habits.size <= 2 ? 0.6 : 0.66;
@@ -45,14 +47,30 @@ function likenessNeeded(steps: Step[]): number {
 function isUnrelated(steps: Step[]): boolean {
   let letters = 0;
   let alike = 0;
+  let untouched = 0;
   for (const { kind, expected, written } of steps) {
     const size = Math.max(expected.length, written.length);
     letters += size;
     // A sound dropped in speech excuses a gap, but is no sign that the words are the same.
     const isGap = kind !== 'segmentation' && (expected === '' || written === '');
     alike += size * LIKENESS[kind] * (isGap ? 0.25 : 1);
+    if (kind === 'same' || kind === 'accent') untouched += size;
   }
-  return alike / letters < likenessNeeded(steps);
+  // With enough rules any word turns into any other; letters that no rule explains give that away.
+  const isFarFetched = 2 * untouched < letters && steps.some(({ kind }) => isUnexplained(kind));
+  return isFarFetched || alike / letters < likenessNeeded(steps);
+}
+
+/** A word that is left out or added takes a space along, which is no second mistake. */
+function isSpaceOfWholeWord(steps: Step[], index: number): boolean {
+  const space = steps[index];
+  if (space?.kind !== 'segmentation') return false;
+  const [kind, side] = space.written
+    ? (['addition', 'written'] as const)
+    : (['omission', 'expected'] as const);
+  return [-1, 1].some(
+    (way) => steps[index + way]?.kind === kind && (steps[index + 2 * way]?.[side] ?? ' ') === ' ',
+  );
 }
 
 /** Makes one mistake of a syllable left out or added, and of an ending respelled with its accent (comê, chapel). */
@@ -75,7 +93,7 @@ function joinNeighbours(steps: Step[]): Step[] {
       joined.push(step);
     }
   }
-  return joined;
+  return joined.filter((_, index) => !isSpaceOfWholeWord(joined, index));
 }
 
 /**

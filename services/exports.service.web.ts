@@ -1,2 +1,6 @@
-/** A browser keeps no exported file: printing goes through its own dialog, and a download is the user's. */
-export async function forgetExports(_childId?: string): Promise<void> {}
+import { removePrintFrame } from './print/printFrame';
+
+/** A browser keeps no exported file, only the hidden frame that was last printed. */
+export async function forgetExports(_childId?: string): Promise<void> {
+  removePrintFrame();
+}

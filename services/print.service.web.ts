@@ -4,8 +4,7 @@ import type { PrintableReport } from '@/types/print.types';
 
 import { embedFonts, PAGE_MARGIN } from './print/paper';
 import { pdfName } from './print/pdfName';
-
-const FRAME_ID = 'print-frame';
+import { loadPrintFrame } from './print/printFrame';
 
 async function readFont(font: Asset): Promise<string> {
   // The font is a file of the app itself, already in the browser's cache.
@@ -13,23 +12,8 @@ async function readFont(font: Asset): Promise<string> {
   return `data:font/ttf;base64,${btoa(Array.from(bytes, (byte) => String.fromCharCode(byte)).join(''))}`;
 }
 
-/** Loads a document out of sight, so that printing it leaves the app's own page out. */
-function loadFrame(source: { src: string } | { srcdoc: string }): Promise<HTMLIFrameElement> {
-  document.getElementById(FRAME_ID)?.remove();
-  const frame = Object.assign(document.createElement('iframe'), source, {
-    id: FRAME_ID,
-    tabIndex: -1,
-    ariaHidden: 'true',
-  });
-  frame.style.cssText = 'position:fixed;width:0;height:0;border:0';
-  return new Promise((resolve) => {
-    frame.addEventListener('load', () => resolve(frame), { once: true });
-    document.body.append(frame);
-  });
-}
-
 export async function printPdf(localUri: string): Promise<void> {
-  (await loadFrame({ src: localUri })).contentWindow?.print();
+  (await loadPrintFrame({ src: localUri })).contentWindow?.print();
 }
 
 export async function sharePdf(localUri: string, fileName: string): Promise<void> {
@@ -40,7 +24,7 @@ export async function sharePdf(localUri: string, fileName: string): Promise<void
 }
 
 export async function printReport({ title, render }: PrintableReport): Promise<void> {
-  const frame = await loadFrame({
+  const frame = await loadPrintFrame({
     srcdoc: render({ fonts: await embedFonts(readFont), margin: PAGE_MARGIN }),
   });
   // "Save as PDF" names the file after the outer page.

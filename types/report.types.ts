@@ -12,14 +12,12 @@ export interface ItemEvidence {
   outcome: 'right' | 'wrong' | 'unsure';
   asked: string;
   answered: string;
-  /** Null when the child got it right or an adult judged. */
-  expected: string | null;
-  /** What the mistake suggests. */
+  /** What a wrong choice suggests, or that the answer was too quick to suggest anything. */
   reading: string | null;
 }
 
 export interface Comparison {
-  day: string;
+  beforeTitle: string;
   before: string;
   now: string;
   verdict: string;
@@ -32,8 +30,9 @@ export interface AreaReport {
   levelName: string;
   percent: string;
   score: string;
-  /** What the school year aims at, and then where this level stands against that. */
+  /** What the school year aims at. */
   goal: string;
+  /** That goal, and where this level stands against it. */
   meaning: string;
   comparison: Comparison | null;
   rushed: string | null;
@@ -62,8 +61,10 @@ export interface Report {
   spoken: string;
   rushed: string | null;
   stillStarting: string | null;
-  /** Set when the report before was of another school year. */
-  otherYear: string | null;
+  /** How to read the levels. */
+  scale: string;
+  /** What "before" is, and how far it can be compared with now. */
+  comparedWith: string | null;
   /** The area that most needs work first, as in the plan. */
   areas: AreaReport[];
   adviceTitle: string;

@@ -49,9 +49,7 @@ export function AreaCard({ area, adviceTitle, onOpenPlan }: Props) {
         </View>
       </Row>
       <LevelSteps level={area.level} />
-      <Words>
-        {area.goal} {area.meaning}
-      </Words>
+      <Words>{area.meaning}</Words>
       {area.rushed !== null && <Notice kind="warning" message={area.rushed} />}
       {area.notes.map((note) => (
         <Notice key={note} message={note} />

@@ -32,11 +32,6 @@ function ItemLine({ item }: { item: ItemEvidence }) {
       <Fill>
         <Words variant="captionStrong">{item.asked}</Words>
         <Words variant="caption">{item.answered}</Words>
-        {item.expected !== null && (
-          <Words variant="caption" tone="quiet">
-            {item.expected}
-          </Words>
-        )}
         {item.reading !== null && (
           <Words variant="caption" tone="warning">
             {item.reading}

@@ -19,13 +19,17 @@ function Moment({ when, score }: { when: string; score: string }) {
   );
 }
 
-export function BeforeAndAfter({ comparison: { day, before, now, verdict } }: { comparison: Comparison }) {
+export function BeforeAndAfter({
+  comparison: { beforeTitle, before, now, verdict },
+}: {
+  comparison: Comparison;
+}) {
   const { t } = useTranslation();
   const palette = usePalette();
   return (
     <View style={[styles.box, { backgroundColor: palette.page, borderColor: palette.hairline }]}>
       <Row wrap style={styles.moments}>
-        <Moment when={t('report.comparison.beforeOn', { day })} score={before} />
+        <Moment when={beforeTitle} score={before} />
         <Icon name="arrow-right" size={16} tone="quiet" />
         <Moment when={t('report.comparison.now')} score={now} />
       </Row>

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { AreaLevelBar } from '@/components/common/Bars';
 import { Card } from '@/components/common/Card';
 import { Words } from '@/components/common/Words';
-import type { AreaReport } from '@/types/report.types';
+import type { Report } from '@/types/report.types';
 
-export function LevelChart({ areas }: { areas: AreaReport[] }) {
+export function LevelChart({ report: { areas, scale } }: { report: Report }) {
   const { t } = useTranslation();
   return (
     <Card testID="report-chart" style={{ gap: 12 }}>
@@ -15,7 +15,7 @@ export function LevelChart({ areas }: { areas: AreaReport[] }) {
         <AreaLevelBar key={key} areaKey={key} level={areas.find(({ areaKey }) => areaKey === key)?.level} />
       ))}
       <Words variant="caption" tone="quiet">
-        {t('report.scale')} {areas.length < AREA_KEYS.length && t('report.notAssessed')}
+        {scale}
       </Words>
     </Card>
   );

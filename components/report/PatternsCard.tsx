@@ -1,24 +1,38 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { Words } from '@/components/common/Words';
+import { MAIN_PATTERNS } from '@/domain/report/patterns';
 import type { Pattern } from '@/types/report.types';
 
 import { Section } from './Section';
 
 export function PatternsCard({ patterns }: { patterns: Pattern[] }) {
   const { t } = useTranslation();
+  const [limit, setLimit] = useState(MAIN_PATTERNS);
   return (
     <Card testID="report-patterns">
       <Words variant="heading">{t('report.patterns.title')}</Words>
-      {patterns.map(({ name, examples, tip }) => (
+      {patterns.slice(0, limit).map(({ name, examples, tip }) => (
         <Section key={tip} title={name}>
-          <Words variant="caption" tone="quiet">
-            {examples.join('\n')}
-          </Words>
+          {examples.map((example, index) => (
+            <Words key={index} variant="caption" tone="quiet">
+              {example}
+            </Words>
+          ))}
           <Words>{tip}</Words>
         </Section>
       ))}
+      {patterns.length > limit && (
+        <Button
+          look="link"
+          icon="chevron-down"
+          label={t('report.patterns.more')}
+          onPress={() => setLimit(Infinity)}
+        />
+      )}
     </Card>
   );
 }

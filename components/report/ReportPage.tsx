@@ -85,7 +85,7 @@ export function ReportPage({ child, role, assessment, history, onOpenReport }: P
       )}
       <SummaryCard report={report} />
       {report.stillStarting !== null && <Notice icon="message-circle" message={report.stillStarting} />}
-      <LevelChart areas={report.areas} />
+      <LevelChart report={report} />
       {report.patterns.length > 0 && <PatternsCard patterns={report.patterns} />}
 
       <View>

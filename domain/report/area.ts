@@ -22,9 +22,7 @@ export function adviceFor(finding: Finding, role: Role): string {
 }
 
 function verdictOn(before: Finding, now: Finding): string {
-  if (before.schoolYear !== now.schoolYear) {
-    return t('report.comparison.otherYear', { year: t(`common.years.${before.schoolYear}`) });
-  }
+  if (before.schoolYear !== now.schoolYear) return t('report.comparison.otherYear');
   if (before.rush || now.rush) return t('report.comparison.rushed');
   const gain = rightAnswers(now) - rightAnswers(before);
   if (gain === 0) return t('report.comparison.same');
@@ -37,7 +35,10 @@ export function compare(before: Finding, beforeAt: string, now: Finding): Compar
   const scoreOf = (finding: Finding) =>
     t('report.comparison.score', { level: finding.level, score: outOf(rightAnswers(finding)) });
   return {
-    day: formatDay(beforeAt),
+    beforeTitle: t('report.comparison.beforeOn', {
+      when:
+        before.schoolYear === now.schoolYear ? formatDay(beforeAt) : t(`common.years.${before.schoolYear}`),
+    }),
     before: scoreOf(before),
     now: scoreOf(now),
     verdict: verdictOn(before, now),
@@ -59,6 +60,7 @@ function notesOn({ attempts, tallies, followsDecoding }: Finding): string[] {
 
 export function describeArea(finding: Finding, role: Role, comparison: Comparison | null): AreaReport {
   const { areaKey, schoolYear, level, attempts, rush, needsFoundations } = finding;
+  const goal = t(`${adviceKey(finding)}.goal`);
   return {
     areaKey,
     name: t(`common.areas.${areaKey}`),
@@ -66,8 +68,8 @@ export function describeArea(finding: Finding, role: Role, comparison: Compariso
     levelName: t('common.levelOf', { level, name: t(`common.levels.${level}`) }),
     percent: `${Number(finding.percentCorrect.toFixed(1))}%`.replace('.', ','),
     score: outOf(rightAnswers(finding)),
-    goal: t(`report.goal.${schoolYear}`, { goal: t(`${adviceKey(finding)}.goal`) }),
-    meaning: t(`report.meaning.${level}`),
+    goal: capitalized(`${goal}.`),
+    meaning: `${t(`report.goal.${schoolYear}`, { goal })} ${t(`report.meaning.${level}`)}`,
     comparison,
     rushed: rush && t('report.notes.rushed', { score: outOf(rush.hasty, rush.total) }),
     notes: notesOn(finding),

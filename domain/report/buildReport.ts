@@ -6,8 +6,8 @@ import { t } from '@/utils/i18n';
 
 import { compare, describeArea } from './area';
 import { attemptsOf } from './attempts';
-import { findPatterns } from './evidence';
 import { type Finding, findingsOf } from './findings';
+import { findPatterns } from './patterns';
 import { summarize } from './summary';
 import { type CompletedAssessment, listed, yearAndDay } from './wording';
 
@@ -21,13 +21,26 @@ export interface ReportSources {
   items: QuizItem[];
 }
 
+const MOST_AREAS_NAMED = 3;
+
 function namesOf(findings: Finding[]): string {
+  if (findings.length > MOST_AREAS_NAMED) return t('report.manyAreas', { number: findings.length });
   return listed(findings.map(({ areaKey }) => t(`common.areas.${areaKey}`)));
 }
 
-/** Voices spell out a word in capitals, and a stretched sound (MMMALA) letter by letter. */
+/** Voices spell out a stretched sound (MMMALA), and read the slash of P/B aloud. */
 function forVoice(text: string): string {
-  return text.replace(/[A-ZÀ-Ú]{2,}/g, (word) => word.toLowerCase()).replace(/([a-zà-ú])\1{2,}/g, '$1');
+  return text.replace(/(\p{L})\1{2,}/gu, '$1').replace(/\//g, ' ');
+}
+
+function comparedWith(previous: CompletedAssessment, { schoolYear }: CompletedAssessment): string {
+  return t(
+    previous.schoolYear === schoolYear ? 'report.comparison.withSameYear' : 'report.comparison.withOtherYear',
+    {
+      day: formatDay(previous.completedAt),
+      year: t(`common.years.${previous.schoolYear}`),
+    },
+  );
 }
 
 /** Reads only what was frozen with the assessment, so nothing that happens later changes its report. */
@@ -55,10 +68,8 @@ export function buildReport({ child, role, assessment, previous, items }: Report
     spoken: forVoice(summary.map(({ title, text }) => `${title}. ${text}`).join(' ')),
     rushed: rushed ? t('report.summary.rushed', { areas: rushed }) : null,
     stillStarting: stuck ? t(`report.notes.stillStarting.${role}`, { areas: stuck }) : null,
-    otherYear:
-      previous && previous.schoolYear !== assessment.schoolYear
-        ? t('report.comparison.otherYear', { year: t(`common.years.${previous.schoolYear}`) })
-        : null,
+    scale: t(assessment.schoolYear === 'pre' ? 'report.preSchoolScale' : 'report.scale'),
+    comparedWith: previous ? comparedWith(previous, assessment) : null,
     areas,
     adviceTitle: t(`report.advice.${role}`),
     patterns: findPatterns(attempts),

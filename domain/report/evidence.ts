@@ -1,20 +1,25 @@
-import type { ChoiceQuestion, TilesQuestion } from '@/types/question.types';
-import type { ItemEvidence, Pattern } from '@/types/report.types';
+import type { ChoiceQuestion } from '@/types/question.types';
+import type { ItemEvidence } from '@/types/report.types';
 import { t } from '@/utils/i18n';
 
 import { describeMistake, readTiles } from '../mistakes';
 import { type Attempt, isUnsure } from './attempts';
 import { capitalized, listed } from './wording';
 
-const MOST_PATTERNS = 3;
-const EXAMPLES_PER_PATTERN = 2;
+function nameOption({ options }: ChoiceQuestion, value: string): string {
+  // In the adults' font, a lone small L looks like a capital I.
+  if (value === 'l') return t('report.evidence.smallL');
+  const { picture, text } = options.find((option) => option.value === value) ?? {};
+  const isDrawingAmongPrint = picture && !text && options.some((option) => option.text);
+  return isDrawingAmongPrint ? t('report.evidence.drawing', { name: value }) : value;
+}
 
-function readValues(question: ChoiceQuestion | TilesQuestion, values: string[]): string {
-  return question.kind === 'tiles' ? readTiles(question, values) : listed(values);
+function nameOptions(question: ChoiceQuestion, values: string[]): string {
+  return listed(values.map((value) => nameOption(question, value)));
 }
 
 /** "escreveu FACA para VACA". Of several picks, only the wrong ones and those they displaced. */
-function describeSlip({ item: { question }, answer }: Attempt): string {
+export function describeSlip({ item: { question }, answer }: Attempt): string {
   if (question.kind === 'adultScored' || !('values' in answer)) return '';
   const { values } = answer;
   if (question.kind === 'tiles') {
@@ -23,72 +28,44 @@ function describeSlip({ item: { question }, answer }: Attempt): string {
       expected: readTiles(question, question.key),
     });
   }
+  const taken = values.filter((value) => !question.key.includes(value));
+  const expected = question.key.filter((value) => !values.includes(value));
   return t('report.patterns.chose', {
-    taken: listed(values.filter((value) => !question.key.includes(value))),
-    expected: listed(question.key.filter((value) => !values.includes(value))),
+    taken: nameOptions(question, taken),
+    expected: nameOptions(question, expected),
   });
 }
 
-function describeAnswer({ item: { question }, answer, correct }: Attempt): string {
-  if ('unsure' in answer) return t('report.evidence.unsure');
+function describeAnswer(attempt: Attempt): { answered: string; reading?: string } {
+  const { answer, correct, mistakes } = attempt;
+  const { question } = attempt.item;
+  if ('unsure' in answer) return { answered: t('report.evidence.unsure') };
   if ('verdict' in answer || question.kind === 'adultScored') {
-    return t(correct ? 'report.evidence.passed' : 'report.evidence.failed');
+    return { answered: t(correct ? 'report.evidence.passed' : 'report.evidence.failed') };
   }
-  return t('report.evidence.answered', { answer: readValues(question, answer.values) });
-}
+  const given =
+    question.kind === 'tiles' ? readTiles(question, answer.values) : nameOptions(question, answer.values);
+  if (correct) return { answered: t('report.evidence.answered', { answer: given }) };
 
-function readMistakes(attempt: Attempt): string | null {
-  if (attempt.hasty) return t('report.evidence.hasty');
-  const telling = attempt.mistakes.filter(({ kind, letters }) => kind !== 'other' || letters);
+  const telling = mistakes.filter(({ kind, letters }) => kind !== 'other' || letters);
   const reading = [...new Set(telling.map(describeMistake))].join('; ');
-  if (!reading) return null;
-  return capitalized(
-    attempt.item.question.kind === 'tiles' ? `${describeSlip(attempt)}: ${reading}.` : `${reading}.`,
-  );
-}
-
-export function itemEvidence(attempt: Attempt): ItemEvidence {
-  const { id, summary, question } = attempt.item;
-  const miss = isUnsure(attempt) ? 'unsure' : 'wrong';
+  if (question.kind === 'tiles') {
+    return { answered: capitalized([describeSlip(attempt), reading].filter(Boolean).join(': ')) };
+  }
   return {
-    id,
-    outcome: attempt.correct ? 'right' : miss,
-    asked: summary,
-    answered: describeAnswer(attempt),
-    expected:
-      attempt.correct || question.kind === 'adultScored'
-        ? null
-        : t('report.evidence.expected', { answer: readValues(question, question.key) }),
-    reading: readMistakes(attempt),
+    answered: t('report.evidence.missed', { answer: given, expected: nameOptions(question, question.key) }),
+    reading: capitalized(reading),
   };
 }
 
-/** Kinds of mistake that show in two items or more, in any area; the most frequent first. */
-export function findPatterns(attempts: Attempt[]): Pattern[] {
-  const mistakes = attempts.flatMap((attempt) => attempt.mistakes);
-  return [...new Set(mistakes.map(({ kind }) => kind))]
-    .filter((kind) => kind !== 'other')
-    .map((kind) => ({
-      kind,
-      shownIn: attempts.filter((attempt) => attempt.mistakes.some((mistake) => mistake.kind === kind)),
-    }))
-    .filter(({ shownIn }) => shownIn.length >= 2)
-    .sort((a, b) => b.shownIn.length - a.shownIn.length)
-    .slice(0, MOST_PATTERNS)
-    .map(({ kind, shownIn }) => {
-      // Letters are named only when they were the same every time.
-      const [first, ...others] = new Set(mistakes.filter((each) => each.kind === kind).map(describeMistake));
-      const mistake = first && others.length === 0 ? first : describeMistake({ kind });
-      return {
-        name: capitalized(t('report.patterns.name', { mistake, times: shownIn.length })),
-        examples: shownIn
-          .slice(0, EXAMPLES_PER_PATTERN)
-          .map((attempt) =>
-            attempt.item.question.kind === 'tiles'
-              ? `${capitalized(describeSlip(attempt))}.`
-              : `${attempt.item.summary} — ${describeSlip(attempt)}.`,
-          ),
-        tip: t(`advice.patterns.${kind}`),
-      };
-    });
+export function itemEvidence(attempt: Attempt): ItemEvidence {
+  const { answered, reading } = describeAnswer(attempt);
+  const miss = isUnsure(attempt) ? 'unsure' : 'wrong';
+  return {
+    id: attempt.item.id,
+    outcome: attempt.correct ? 'right' : miss,
+    asked: attempt.item.summary,
+    answered,
+    reading: attempt.hasty ? t('report.evidence.hasty') : reading || null,
+  };
 }

@@ -14,6 +14,9 @@ export interface Step {
 /** Two swapped syllables are the longest change that is read as one. */
 const LONGEST_STRETCH = 4;
 
+/** How far, in graphemes, the two texts may run out of step. It keeps a long phrase quick. */
+const FURTHEST_DRIFT = 20;
+
 /** The likelier a child is to make a change, the less it costs. */
 const COST: Record<StepKind, number> = {
   same: 0,
@@ -90,12 +93,13 @@ interface Path {
 export function align(target: Grapheme[], written: Grapheme[]): Step[] {
   const writtenStretches = stretchesOf(written);
   const cell = (inTarget: number, inWritten: number) => inTarget * (written.length + 1) + inWritten;
+  const slope = written.length / target.length;
   const best = new Map<number, Path>([[0, { cost: 0, steps: [] }]]);
 
   stretchesOf(target).forEach((fromTarget, row) => {
     writtenStretches.forEach((fromWritten, column) => {
       const path = best.get(cell(row, column));
-      if (!path) return;
+      if (!path || Math.abs(column - row * slope) > FURTHEST_DRIFT) return;
       fromTarget.forEach((expected, down) => {
         fromWritten.forEach((taken, across) => {
           const size = Math.max(down, across);

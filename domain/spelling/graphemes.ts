@@ -10,7 +10,7 @@ export interface Grapheme {
   stressed: boolean;
 }
 
-const GRAPHEME = /[cln]h|rr|ss|sç|(?:[sx]c|[qg]u)(?=[eéêií])|./gu;
+const GRAPHEME = /[cln]h|rr|ss|[qg]u(?=[eéêií])|./gu;
 const STRESS_MARK = /[áéíóúâêô]/;
 /** A syllable's vowel with its glide. The I of "rainha" or "cair" is a vowel of its own. */
 const NUCLEUS = /(?!(?<=[qg])u[aeio])[aeiou](?:[iu](?!nh|u$|[lmnrz](?![aeiour])))?/g;

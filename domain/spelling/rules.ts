@@ -17,6 +17,8 @@ const UNSTRESSED = { unstressed: true } as const;
 const OPENS_SYLLABLE = { after: /^[aeiou]/ };
 const CLOSES_SYLLABLE = { before: /[aeiou]$/, after: /^(?![aeiou])/ };
 const BETWEEN_VOWELS = { before: /[aeiou]$/, after: /^[aeiou]/ };
+/** After any other letter, or first in the word, X sounds only like CH. */
+const X_OF_MANY_SOUNDS = { before: /([aeo]|[ao]u)$/, after: /^[aeiou]/ };
 const SOFT = { after: /^[ei]/ };
 const HARD = { after: /^(?![ei])/ };
 
@@ -39,13 +41,14 @@ const ROWS: [SpellingMistakeKind, Row[]][] = [
   [
     'multipleSpellings',
     [
-      ['s|z|x', 's|z', BETWEEN_VOWELS], // caza, asul, ezame
+      ['s|z', 's|z', BETWEEN_VOWELS], // caza, asul
+      ['x', 's|z|ss|c|ç|sc|sç|xc', X_OF_MANY_SOUNDS], // ezame, prósimo
       ['s|z', 'x', { before: /^h?e$/ }], // excola
       ['s|z|x', 's|z|x|ss|c|ç', CLOSES_SYLLABLE], // felis, esplicar
       ['s', 'z', { before: /tran$/ }], // trânzito
       ['z', 's', { before: /[lnr]$/ }], // cinsa
-      ['s|ss|ç|sç|x', 's|ss|c|ç|sç'], // pásaro, prósimo
-      ['s|ss|c|sc|xc|x', 's|ss|c|ç|sc|sç|xc', SOFT], // sebola, nacer
+      ['s|ss|ç|sç', 's|ss|c|ç|sç'], // pásaro
+      ['s|ss|c|sc|xc', 's|ss|c|ç|sc|sç|xc', SOFT], // sebola, nacer
       ['c', 'q|qu|k', HARD], // kasa
       ['q|qu|k', 'c|q|qu|k'], // qeijo, cuando
       ['g', 'j|gu'], // jelo
@@ -64,7 +67,7 @@ const ROWS: [SpellingMistakeKind, Row[]][] = [
     [
       ['e', 'i', UNSTRESSED], // leiti
       ['o', 'u', UNSTRESSED], // gatu
-      ['l', 'u|o|r', CLOSES_SYLLABLE], // papeu, arto
+      ['l', 'u|r', CLOSES_SYLLABLE], // papeu, arto
       ['l', '', { ...CLOSES_SYLLABLE, before: /[ou]$/ }], // azu
       ['l', 'r', { before: /[bcfgpt]$/ }], // bicicreta
       ['ei', 'e', { after: /^([rxjg]|ch)/ }], // pexe
@@ -78,7 +81,7 @@ const ROWS: [SpellingMistakeKind, Row[]][] = [
       ['a|e|o', '', { before: /[aeiou].*[bcfpt]$/, after: /^r[ao]s?$/, ...UNSTRESSED }], // xícra
       ['a', '', { before: /^p$/, after: /^ra$/ }], // pra
       ['em', 'e|i', { ...END, ...UNSTRESSED }], // homi
-      ['am', 'o|u|um', END], // falaro
+      ['am', 'o|u|um|om|on', END], // falaro
       ['ao', 'au|aum|aun|um', END], // naum
       ['ae', 'aim|ain'], // maim
       ['lh', 'li|i'], // palia, muié
@@ -103,6 +106,7 @@ const ROWS: [SpellingMistakeKind, Row[]][] = [
       ['i', 'e', END], // abacaxe
       ['u', 'o', END], // urubo
       ['u|o', 'l', { ...CLOSES_SYLLABLE, ...UNSTRESSED }], // chapel
+      ['l', 'o', CLOSES_SYLLABLE], // papeo
       ['r', 'l', { before: /[aeiou]$/, after: /^[^aeiou]/ }], // galfo
       ['i', 'lh', BETWEEN_VOWELS], // melha
       ['', 'i', { before: /[ae]$/, after: /^([rxj]|ch)[aeiou]/ }], // bandeija
@@ -127,7 +131,7 @@ const ROWS: [SpellingMistakeKind, Row[]][] = [
       ['b|d|p|q', 'b|d|p|q'],
       ['qu', 'p|pu'],
       ['ch|lh|nh', 'ch|lh|nh|mh'],
-      ...eitherWay(['m', 'n|w'], ['n', 'u'], ['ch', 'cl'], ['nh', 'nl']),
+      ...eitherWay(['m', 'n|w'], ['n', 'u'], ['ch', 'cl|cn'], ['nh', 'nl'], ['lh', 'ln']),
     ],
   ],
   [

@@ -2,8 +2,9 @@
 export function pdfName(title: string): string {
   const words = title
     .replace(/\.pdf$/i, '')
-    .normalize('NFKD')
+    .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')
-    .match(/[a-z0-9]+/gi);
+    .normalize()
+    .match(/[\p{L}\p{N}]+/gu);
   return words?.join('-') ?? 'documento';
 }

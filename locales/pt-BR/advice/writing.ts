@@ -1,72 +1,72 @@
 export const writing = {
   y1: {
     goal: 'escrever o nome, palavras e uma frase que dê para ler',
-    1: {
+    '1': {
       parent:
         'A criança faz um desenho, assina e escreve do jeito dela o que desenhou. Peça que leia para você e elogie a tentativa.',
       teacher:
         'Peça o nome e uma lista de quatro palavras, lidas com o dedo. Veja a hipótese de escrita e use o crachá como apoio.',
     },
-    2: {
+    '2': {
       parent:
         'Façam uma lista de comidas preferidas. A criança fala cada palavra devagar e escreve os sons que ouvir.',
       teacher:
         'Proponha listas e legendas em duplas de hipóteses próximas. Pergunte: com que letra começa? O que vem depois?',
     },
-    3: {
+    '3': {
       parent:
         'A criança desenha algo do dia e escreve uma frase. Antes, contem nos dedos quantas palavras ela vai ter.',
       teacher: 'Peça legendas de uma frase: a criança diz, conta as palavras, escreve e relê.',
     },
-    4: {
+    '4': {
       parent: 'Troquem bilhetes curtos. Responda sempre, para a criança ver que escrever serve para algo.',
       teacher: 'Proponha bilhetes e convites de verdade, com duas ou três frases e ponto final.',
     },
   },
   y2: {
     goal: 'escrever frases e um bilhete que outra pessoa entenda',
-    1: {
+    '1': {
       parent:
         'A criança dita um recado e você escreve, deixando uma palavra fácil para ela completar. Leiam o recado no fim.',
       teacher:
         'Seja escriba de uma frase da criança e deixe que ela escreva as palavras que consegue. Veja se já usa uma letra para cada som.',
     },
-    2: {
+    '2': {
       parent:
         'A criança fala uma frase e você faz um traço para cada palavra. Ela escreve nos traços e põe o ponto.',
       teacher:
         'Planeje a frase na fala e marque um traço por palavra. Escreva um bilhete coletivo antes de pedir o individual.',
     },
-    3: {
+    '3': {
       parent:
         'Peça um bilhete para alguém da casa. Antes de entregar, a criança lê em voz alta e vê se falta algo.',
       teacher:
         'Combine três pontos para revisar em duplas: o recado está claro? Há espaços? Há maiúscula e ponto?',
     },
-    4: {
+    '4': {
       parent: 'Comecem um diário: duas ou três frases sobre a melhor parte do dia.',
       teacher: 'Proponha cartas e a reescrita de contos conhecidos, com começo, meio e fim.',
     },
   },
   y3: {
     goal: 'escrever uma história curta, com as ideias ligadas e pontuação',
-    1: {
+    '1': {
       parent:
         'A criança conta algo que viveu e escolhe uma frase para escrever. Ajude palavra por palavra e elogie a ideia antes de corrigir.',
       teacher:
         'Separe criar de grafar: a criança conta a história, você anota, e ela escreve uma frase. Sonde se a escrita já é alfabética.',
     },
-    2: {
+    '2': {
       parent:
         'Dobrem uma folha em três. A criança desenha o começo, o problema e o fim, e escreve uma frase em cada parte.',
       teacher:
         'Peça a reescrita de um conto conhecido, com um roteiro no quadro: quem, onde, problema e solução.',
     },
-    3: {
+    '3': {
       parent: 'A criança lê em voz alta uma história que escreveu. Escolham uma coisa só para melhorar.',
       teacher: 'Revise um texto com a turma, com um foco por vez: repetições, conectivos ou pontuação.',
     },
-    4: {
+    '4': {
       parent: 'Façam um livrinho de folhas dobradas, com uma história da criança e falas dos personagens.',
       teacher: 'Proponha narrativas com diálogo e parágrafos, revisadas para um mural ou livro da turma.',
     },
