@@ -4,10 +4,12 @@ import { settings } from '@/utils/settings';
 
 import { sealedStorage } from './auth/sealedStorage';
 import { createAccountClient, createVisitorClient, type Supabase } from './supabase/clients';
+import { watchOtherTabs } from './sync/tabs';
 
 interface Connection {
   storageKey: string;
   onSessionLost: () => void;
+  otherTabs: { remove(): void };
   client?: Supabase;
 }
 
@@ -40,10 +42,15 @@ export function connectAccount(accountId: string, onSessionLost: () => void): vo
   const storageKey = sessionKeyOf(accountId);
   if (connection?.storageKey === storageKey) return;
   disconnectAccount();
-  connection = { storageKey, onSessionLost };
+  // Offline, a sign-out in another tab reaches this one only through storage.
+  const otherTabs = watchOtherTabs(storageKey, async () => {
+    if (!(await hasStoredSession(accountId))) onSessionLost();
+  });
+  connection = { storageKey, onSessionLost, otherTabs };
 }
 
 export function disconnectAccount(): void {
+  connection?.otherTabs.remove();
   void connection?.client?.auth.dispose();
   connection = null;
 }

@@ -7,14 +7,14 @@ import { space } from '@/utils/tokens';
 import { Notice } from './Notice';
 import { pageColumn } from './Page';
 
-function drawToast({ type, text1, isVisible }: ToastConfigParams<unknown>) {
+function drawToast({ type, text1, text2, isVisible }: ToastConfigParams<unknown>) {
   return (
     <View aria-live="polite" style={pageColumn}>
       {isVisible && !!text1 && (
         <Notice
           kind={type === 'error' ? 'error' : 'info'}
           icon={type === 'success' ? 'check-circle' : undefined}
-          message={text1}
+          message={text2 ? `${text1}\n${text2}` : text1}
         />
       )}
     </View>

@@ -114,7 +114,8 @@ export function createChanges(store: RecordStore, onSaved: (urgency: 'now' | 'la
         form,
         itemIds,
         currentIndex: 0,
-        startedAt: (await store.today()).toISOString(),
+        // After all earlier work, even if the clock was set back since.
+        startedAt: new Date(Math.max((await store.today()).getTime(), await store.nextStamp())).toISOString(),
         completedAt: null,
       };
       await store.enqueue({ kind: 'assessment', childId, assessment });

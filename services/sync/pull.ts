@@ -35,6 +35,7 @@ function merge<Row extends { id: string }>(known: Row[], changed: Row[], goneIds
 /** The cursor is written last, so a page that was cut short is fetched again. */
 async function savePage(store: RecordStore, page: PullPage, receivedAt: number): Promise<void> {
   await store.forgetChildren(page.deletedIds);
+  await store.dequeue((change) => change.kind === 'class' && page.deletedIds.includes(change.group.id));
   const { index, queue } = await store.contents();
   const goneIds = new Set([...page.deletedIds, ...childrenBeingDeleted(queue)]);
   const histories = page.children.filter(({ child }) => !goneIds.has(child.id));

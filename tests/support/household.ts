@@ -23,7 +23,7 @@ const uniqueName = (word) => `${word} ${randomUUID().slice(0, 13)}`;
 export async function createHousehold() {
   const adult = await createAdult({ role: 'teacher', displayName: uniqueName('Marta') });
   const [item, spareItem] = await sql(`select id from quiz_items where id like 'y1-%' order by id limit 2`);
-  const [activity] = await sql(`select id from activities where id like 'game-%' order by id limit 1`);
+  const [activity] = await sql(`select id from activities where id like 'book-%' order by id limit 1`);
   const [classId, childId, assessmentId] = [randomUUID(), randomUUID(), randomUUID()];
   const owned = { owner_id: adult.id, school_year: 'y1' };
   const seeds = {

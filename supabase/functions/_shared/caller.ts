@@ -3,12 +3,16 @@ import { createClient, isAuthRetryableFetchError } from '@supabase/supabase-js';
 import type { Database } from './database.types.ts';
 import { HttpError } from './http.ts';
 
+/** The legacy key comes last, since a project may have turned it off. */
+export const secretKeys = [
+  ...Object.values<string>(JSON.parse(Deno.env.get('SUPABASE_SECRET_KEYS') ?? '{}')),
+  Deno.env.get('SUPABASE_SERVICE_ROLE_KEY'),
+];
+
 /** Passes over row-level policies, so each function checks who is calling before it uses this. */
-export const admin = createClient<Database>(
-  Deno.env.get('SUPABASE_URL') ?? '',
-  Deno.env.get('SUPABASE_SERVICE_ROLE_KEY') ?? '',
-  { auth: { persistSession: false, autoRefreshToken: false } },
-);
+export const admin = createClient<Database>(Deno.env.get('SUPABASE_URL') ?? '', secretKeys[0] ?? '', {
+  auth: { persistSession: false, autoRefreshToken: false },
+});
 
 export function bearerToken(request: Request): string | undefined {
   return request.headers.get('Authorization')?.match(/^Bearer (\S+)$/i)?.[1];

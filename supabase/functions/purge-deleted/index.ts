@@ -1,17 +1,12 @@
 import { createHash, timingSafeEqual } from 'node:crypto';
 
-import { admin, bearerToken } from '../_shared/caller.ts';
+import { admin, bearerToken, secretKeys } from '../_shared/caller.ts';
 import { HttpError, servePost } from '../_shared/http.ts';
 
 const digest = (text: string) => createHash('sha256').update(text).digest();
 
 function requireSecret(request: Request): void {
-  const projectKeys: Record<string, string> = JSON.parse(Deno.env.get('SUPABASE_SECRET_KEYS') ?? '{}');
-  const accepted = [
-    Deno.env.get('PURGE_SECRET'),
-    Deno.env.get('SUPABASE_SERVICE_ROLE_KEY'),
-    ...Object.values(projectKeys),
-  ];
+  const accepted = [Deno.env.get('PURGE_SECRET'), ...secretKeys];
   const isAccepted = (offered?: string | null) =>
     accepted.some((secret) => secret && offered && timingSafeEqual(digest(secret), digest(offered)));
 
