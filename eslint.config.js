@@ -88,6 +88,8 @@ module.exports = defineConfig([
         'error',
         {
           mode: 'jsx-only',
+          // A lone camelCase word is a key or a token's name.
+          words: { exclude: ['[0-9!-/:-@[-`{-~]+', '[a-z][a-zA-Z]*'] },
           'jsx-attributes': {
             include: ['title', 'label', 'message', 'hint', 'placeholder', 'aria-label', 'accessibilityLabel'],
           },

@@ -6,6 +6,8 @@ import type { Answer, ChoiceQuestion, Option, TilesQuestion } from '@/types/ques
 /** Two taps on one thing within this time are one tap. */
 const DOUBLE_TAP_MS = 350;
 
+const clock = () => performance.now();
+
 /** What the child has selected and not yet confirmed: some options, or "não sei". */
 export function useAnswerDraft(question: ChoiceQuestion | TilesQuestion, options: Option[]) {
   const [draft, setDraft] = useState<Picks | 'unsure'>(() => noPicks(question));
@@ -19,7 +21,7 @@ export function useAnswerDraft(question: ChoiceQuestion | TilesQuestion, options
     const next = {
       option,
       wasInRow: question.kind === 'tiles' && picks.includes(option),
-      at: performance.now(),
+      at: clock(),
     };
     // A tile taken back lets its neighbour slide under the same finger.
     const isSameSpot = next.wasInRow ? last.wasInRow : !last.wasInRow && last.option === option;

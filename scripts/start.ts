@@ -1,9 +1,22 @@
 import { existsSync } from 'node:fs';
 
-import { appSettingsFor, hasSupabaseCommand, startLocalSupabase } from './lib/localSupabase';
+import { lanNetwork } from 'lan-network';
+
+import { isAllowedUrl } from '@/domain/urlPolicy';
+
+import { appSettingsFor, hasSupabaseCommand, isEmulator, startLocalSupabase } from './lib/localSupabase';
 import { EXPO_ENV, main, run } from './lib/run';
 
 const SETTINGS = ['EXPO_PUBLIC_SUPABASE_URL', 'EXPO_PUBLIC_SUPABASE_PUBLISHABLE_KEY'];
+
+/** The local Supabase at the address that Expo puts in its QR code. The emulator listens on loopback alone. */
+async function urlForPhones(localUrl: string): Promise<string> {
+  if (isEmulator()) return '';
+  const host = process.env.REACT_NATIVE_PACKAGER_HOSTNAME?.trim() || (await lanNetwork()).address;
+  const url = `http://${host}:${new URL(localUrl).port}`;
+  const isOnPrivateNetwork = isAllowedUrl(url, true) && !isAllowedUrl(url, false);
+  return isOnPrivateNetwork ? url : '';
+}
 
 async function localSettings() {
   if (!hasSupabaseCommand()) {
@@ -15,7 +28,13 @@ async function localSettings() {
   const local = startLocalSupabase();
   const { publishCatalog } = await import('./catalog/publish');
   await publishCatalog({ url: local.url, secretKey: local.secretKey });
-  return { ...appSettingsFor(local), EXPO_NO_DOTENV: '1' };
+  const phoneUrl = await urlForPhones(local.url);
+  if (!phoneUrl) {
+    console.log(
+      `Only the browser can reach this Supabase. For a phone, set ${SETTINGS.join(' and ')} in .env.`,
+    );
+  }
+  return { ...appSettingsFor(local), EXPO_PUBLIC_SUPABASE_PHONE_URL: phoneUrl, EXPO_NO_DOTENV: '1' };
 }
 
 main(async () => {

@@ -39,3 +39,13 @@ export function expireToken(page, adult) {
     localStorage.setItem(key, JSON.stringify({ ...JSON.parse(localStorage.getItem(key)), expires_at: 1 }));
   }, `lj:${adult.id}:session`);
 }
+
+export const openSettings = (page) => page.getByRole('tab', { name: 'Ajustes' }).click();
+
+/** From a tab, with nothing left to send. */
+export async function signOut(page) {
+  await openSettings(page);
+  await button(page, 'Sair da conta').click();
+  await button(page, 'Sair').click();
+  await expect(page.getByTestId('welcome')).toBeVisible();
+}

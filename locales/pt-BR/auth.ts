@@ -73,5 +73,4 @@ export const auth = {
     unreachable: 'Sem conexão. Confira a internet e tente de novo.',
     unexpected: 'Algo deu errado do nosso lado. Tente de novo daqui a pouco.',
   },
-  insecureUrl: 'Este endereço não é seguro (https), por isso nada foi enviado nem baixado.',
 } as const;

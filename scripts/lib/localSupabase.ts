@@ -21,6 +21,9 @@ export function runSupabase(...args: string[]): string {
   return execFileSync('supabase', args, { encoding: 'utf8', stdio: ['ignore', 'pipe', 'inherit'] });
 }
 
+/** Whether `supabase` is the Docker-free emulator rather than the stock CLI. */
+export const isEmulator = () => runSupabase('--help').includes('--port');
+
 /** Starts the local Supabase that `flags` name, with every migration applied. */
 export function startLocalSupabase(flags: string[] = [], { reset = false } = {}): LocalSupabase {
   const banner = runSupabase('start', ...flags);

@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { cpSync, existsSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { type LocalSupabase, runSupabase, startLocalSupabase } from './localSupabase';
+import { isEmulator, type LocalSupabase, runSupabase, startLocalSupabase } from './localSupabase';
 
 // Tests get a Supabase of their own, on other ports, so a developer's local data is left alone.
 
@@ -22,8 +22,7 @@ export function readTestStack(): LocalSupabase & { migrations: string[] } {
 
 /** The stock CLI reads its ports from config.toml; the Docker-free emulator takes a flag. */
 function stackFlags(): string[] {
-  const takesPort = runSupabase('--help').includes('--port');
-  return ['--workdir', TEST_DIR, ...(takesPort ? ['--port', String(TEST_PORT)] : [])];
+  return ['--workdir', TEST_DIR, ...(isEmulator() ? ['--port', String(TEST_PORT)] : [])];
 }
 
 function copyProjectOntoTestPorts(): void {
@@ -32,6 +31,7 @@ function copyProjectOntoTestPorts(): void {
   cpSync('supabase', copy, { recursive: true });
   const config = readFileSync('supabase/config.toml', 'utf8')
     .replace(/^project_id = "(.*)"/m, `project_id = "$1-test-${TEST_PORT}"`)
+    .replace(/(enable_confirmations =) .*/, `$1 ${!!process.env.TEST_CONFIRM_EMAIL}`)
     .replace(/port = (5432\d)/g, (_, port) => `port = ${Number(port) - DEVELOPMENT_PORT + TEST_PORT}`);
   writeFileSync(path.join(copy, 'config.toml'), config);
 }

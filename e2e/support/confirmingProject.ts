@@ -1,0 +1,19 @@
+import { execSync } from 'node:child_process';
+
+import { stack } from '@/tests/support/backend';
+
+// A second test Supabase, with e-mail confirmation on. The test stack takes its settings from the environment.
+const env = {
+  ...process.env,
+  TEST_PORT: String(Number(new URL(stack.url).port) + 5),
+  TEST_CONFIRM_EMAIL: '1',
+};
+
+const call = (name) =>
+  execSync(`npx tsx -p "JSON.stringify(require('./scripts/lib/testStack').${name}())"`, {
+    env,
+    encoding: 'utf8',
+  });
+
+export const startConfirmingProject = () => JSON.parse(call('startTestStack'));
+export const stopConfirmingProject = () => call('stopTestStack');
