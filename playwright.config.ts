@@ -3,7 +3,13 @@ import { defineConfig } from '@playwright/test';
 import { findChromium } from './scripts/lib/chromium';
 import { TEST_DIR, WEB_PORT } from './scripts/lib/testStack';
 
-const baseURL = `http://127.0.0.1:${WEB_PORT}`;
+export const serverOf = (build: string, port: number) => ({
+  command: `npx serve --single --no-clipboard --no-request-logging --no-compression -l tcp://127.0.0.1:${port} "${TEST_DIR}/${build}"`,
+  env: { NO_UPDATE_CHECK: '1' },
+  url: `http://127.0.0.1:${port}`,
+});
+
+const app = serverOf('web', WEB_PORT);
 
 export default defineConfig({
   testDir: 'e2e',
@@ -15,7 +21,7 @@ export default defineConfig({
   expect: { timeout: 20_000 },
   reporter: 'list',
   use: {
-    baseURL,
+    baseURL: app.url,
     viewport: { width: 360, height: 640 },
     hasTouch: true,
     locale: 'pt-BR',
@@ -24,9 +30,5 @@ export default defineConfig({
     screenshot: 'only-on-failure',
     launchOptions: { executablePath: findChromium(), args: ['--disable-gpu'] },
   },
-  webServer: {
-    command: `npx serve --single --no-clipboard --no-request-logging --no-compression -l tcp://127.0.0.1:${WEB_PORT} "${TEST_DIR}/web"`,
-    env: { NO_UPDATE_CHECK: '1' },
-    url: baseURL,
-  },
+  webServer: app,
 });
