@@ -13,7 +13,7 @@ const LAYERS = [
   ['supabase/functions/_shared/rules'],
   ['types', 'utils', 'locales'],
 ];
-const TESTS = ['**/*.test.{ts,tsx}', 'tests/**', 'e2e/**'];
+const TESTS = ['**/*.test.{ts,tsx}', 'tests/**', 'e2e/**', 'bench/scenarios/**'];
 const DEVICE_AND_SERVER = [
   '@supabase/supabase-js',
   '@react-native-async-storage/async-storage',
@@ -55,7 +55,7 @@ module.exports = defineConfig([
       'import/no-named-as-default-member': 'off',
     },
   },
-  { files: ['*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
+  { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   { files: ['**/*.{ts,tsx}'], ignores: TESTS, rules: { '@typescript-eslint/no-explicit-any': 'error' } },
   { files: TESTS, rules: { '@typescript-eslint/no-require-imports': 'off' } },
   {
@@ -100,6 +100,11 @@ module.exports = defineConfig([
         {
           selector: 'Literal[value=/^(#[0-9a-fA-F]{3,8}$|rgba?\\()/]',
           message: 'Colours are tokens: see utils/tokens.ts.',
+        },
+        {
+          selector:
+            'JSXElement[openingElement.name.name!=/Words$|^Text$/] > JSXExpressionContainer > Literal',
+          message: 'A phone cannot draw a string outside a text component.',
         },
       ],
     },

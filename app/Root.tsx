@@ -12,7 +12,7 @@ import { useChildMode } from '@/core/childMode';
 import { settingsProblem, useSession } from '@/core/session';
 import { queryClient } from '@/hooks/queryClient';
 import { PaletteContext } from '@/hooks/usePalette';
-import { useChildFonts, useRestoredChildMode, useStartup } from '@/hooks/useStartup';
+import { useChildFonts, useRestoredAccount, useStartup } from '@/hooks/useStartup';
 import { darkPalette, lightPalette } from '@/utils/tokens';
 
 import { AdultNavigator } from './AdultNavigator';
@@ -36,7 +36,7 @@ function Screens() {
 function Started() {
   const { t } = useTranslation();
   const accountId = useSession((session) => session.accountId);
-  const restored = useRestoredChildMode(accountId);
+  const restored = useRestoredAccount(accountId);
   const problem = settingsProblem();
   if (problem)
     return (

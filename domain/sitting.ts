@@ -39,7 +39,7 @@ export function drawForm(catalog: QuizItem[], year: SchoolYear, form: Form): Qui
 }
 
 /** The practice item that goes before `items[index]`, when that is the first to use its interaction. */
-export function practiceBefore(
+function practiceBefore(
   items: QuizItem[],
   index: number,
   catalog: QuizItem[],

@@ -1,9 +1,12 @@
-import { QueryClient } from '@tanstack/react-query';
+import { notifyManager, QueryClient } from '@tanstack/react-query';
 
 import { useChildMode } from '@/core/childMode';
 import { useSession } from '@/core/session';
 import { catalogRevision, holdCatalog } from '@/services/catalog.service';
 import { recordsRevision, syncSoon, syncState } from '@/services/records.service';
+
+// The default, a timer, costs a frame between each read of the device and the screen that waits for it.
+notifyManager.setScheduler(queueMicrotask);
 
 // Queries read the device, so they need no network, and go stale only when a service says so.
 export const queryClient = new QueryClient({

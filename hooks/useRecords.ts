@@ -2,15 +2,22 @@ import { useQuery } from '@tanstack/react-query';
 
 import { records } from '@/services/records.service';
 
-import { RECORDS } from './queryClient';
+import { queryClient, RECORDS } from './queryClient';
+
+const account = { queryKey: [RECORDS, 'account'], queryFn: () => records().reads.account() };
+const roster = { queryKey: [RECORDS, 'roster'], queryFn: () => records().reads.roster() };
+
+/** Lets Home be drawn once, whole. */
+export const prefetchHome = () =>
+  Promise.all([queryClient.prefetchQuery(account), queryClient.prefetchQuery(roster)]);
 
 export function useAccount() {
-  return useQuery({ queryKey: [RECORDS, 'account'], queryFn: () => records().reads.account() });
+  return useQuery(account);
 }
 
 /** Children and classes, in no particular order. */
 export function useRoster() {
-  return useQuery({ queryKey: [RECORDS, 'roster'], queryFn: () => records().reads.roster() });
+  return useQuery(roster);
 }
 
 /** Null once the child is deleted. */

@@ -26,6 +26,7 @@ main(async () => {
   if (!findChromium()) await installBrowser();
   await step('npx prettier --check .');
   await step('npm run -s lint');
+  await step('npx knip');
   await step('npm run -s types');
   await step('npm run -s types:functions');
   await step('npx jest --maxWorkers 100% --selectProjects unit android ios');

@@ -3,7 +3,7 @@ import type { ActivityType, AreaKey, Level, SchoolYear, Subskill } from '@shared
 import type { Asking, ChoiceQuestion, MediaRef, Speech, TilesQuestion } from './question.types';
 
 /** Trace each letter of `letters` in turn: print letters A to Z and a to z, with no accents. */
-export interface TraceQuestion extends Asking {
+interface TraceQuestion extends Asking {
   kind: 'trace';
   letters: string;
 }
@@ -40,7 +40,7 @@ export type ActivityContent = { rounds: Round[] } & (
 );
 
 /** What the catalog lists; the content is a separate download. */
-export interface ActivityFacts {
+interface ActivityFacts {
   id: string;
   title: string;
   areaKey: AreaKey;

@@ -18,7 +18,7 @@ interface Props {
 }
 
 /** A dialog at the bottom of the screen, open for as long as it is drawn. */
-export function Sheet({ title, message, onClose, children }: Props) {
+function Sheet({ title, message, onClose, children }: Props) {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   return (

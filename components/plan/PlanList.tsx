@@ -1,5 +1,5 @@
 import { ACTIVITY_TYPES, type ActivityType, type AreaKey } from '@shared/vocabulary';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
@@ -30,6 +30,9 @@ export function PlanList({ view, focus, isUpdating, onSkip }: Props) {
   const [areaKey, setAreaKey] = useState<AreaKey | null>(focus ?? null);
   const [type, setType] = useState<ActivityType | null>(null);
 
+  // The cards start off screen, so the next activity need not wait for them.
+  const showsCards = useDeferredValue(true, false);
+
   const isInArea = (of: { areaKey: AreaKey }) => !areaKey || of.areaKey === areaKey;
   const matches = ({ item, activity }: PlanEntry) => isInArea(item) && (!type || activity.type === type);
   const areas = view.areas.filter(({ standing, steps }) => (type ? steps.some(matches) : isInArea(standing)));
@@ -47,6 +50,7 @@ export function PlanList({ view, focus, isUpdating, onSkip }: Props) {
   }));
 
   const cardsFor = (steps: PlanStep[]) =>
+    showsCards &&
     steps.filter(matches).map((step) => <StepCard key={step.item.id} step={step} onSkip={onSkip} />);
 
   function clearFilters() {
@@ -59,7 +63,6 @@ export function PlanList({ view, focus, isUpdating, onSkip }: Props) {
       <View style={styles.filters}>
         <Row>
           <Fill>
-            {' '}
             <Words variant="heading" aria-live="polite">
               {t('plan.open', { count: view.steps.filter(matches).length })}
             </Words>

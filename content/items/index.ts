@@ -14,7 +14,7 @@ import { writing } from './writing';
 
 export const FORMS: Form[] = ['A', 'B'];
 
-export const blueprint: Record<AreaKey, AreaSlots> = {
+const blueprint: Record<AreaKey, AreaSlots> = {
   phonological,
   letters,
   decoding,

@@ -39,8 +39,7 @@ export function textWidth(text: string, fontSize: number, cursive?: boolean): nu
   return Math.ceil(ems * fontSize);
 }
 
-export const lineHeight = (fontSize: number, cursive?: boolean) =>
-  Math.round(fontSize * (cursive ? 2 : 1.35));
+const lineHeight = (fontSize: number, cursive?: boolean) => Math.round(fontSize * (cursive ? 2 : 1.35));
 
 /** Breaks boxes of these widths into rows, and gives each row's indexes. */
 export function flow(widths: number[], rowWidth: number, gap: number): number[][] {

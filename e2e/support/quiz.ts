@@ -5,7 +5,7 @@ import { drawForm, sittingOf } from '@/domain/sitting';
 
 import { button } from './app';
 
-export const PIN = '2580';
+const PIN = '2580';
 
 export async function typePin(page, pin = PIN) {
   for (const digit of pin) await page.getByTestId('pin-pad').getByLabel(digit, { exact: true }).tap();
@@ -20,7 +20,7 @@ export async function createPin(page, pin = PIN) {
 
 /** Taps the green button as soon as it takes taps. */
 export async function go(page) {
-  await page.waitForFunction(() => document.querySelector('[data-testid=go]:not([aria-disabled=true])'));
+  await page.waitForFunction(() => !!document.querySelector('[data-testid=go]:not([aria-disabled=true])'));
   await page.getByTestId('go').tap();
 }
 
