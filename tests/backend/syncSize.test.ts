@@ -3,7 +3,6 @@ import { SCHOOL_YEARS } from '@shared/vocabulary';
 import { fetchActivities, fetchQuizItems } from '@/services/catalog/fetchRows';
 import { encode } from '@/services/records/format';
 
-import { sql } from '../support/backend';
 import { goodLine, noLine, publishedItemIds, signInPhone } from '../support/connectedPhone';
 import { Phone } from '../support/phone';
 import { createTeacher, FULL_YEAR } from '../support/teacher';
