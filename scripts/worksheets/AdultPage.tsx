@@ -3,6 +3,9 @@ import { t } from '@/utils/i18n';
 
 import type { Exercise } from './exercises';
 
+/** In characters. Past this the page is set smaller, to stay one page. */
+const LONGEST_HINTS = 800;
+
 function scriptOf({ round, options }: Exercise): string {
   const spoken = options.filter(({ speech }) => speech);
   const lines = [round.adultSays ?? round.onPaper];
@@ -44,8 +47,9 @@ function ScoreTable({ total }: { total: number }) {
 
 export function AdultPage({ activity, exercises }: { activity: AuthoredActivity; exercises: Exercise[] }) {
   const { title, areaKey, minutes, guidance, curriculumCodes } = activity;
+  const hints = exercises.map(({ round }) => round.hint[0]?.text).join('');
   return (
-    <aside>
+    <aside style={hints.length > LONGEST_HINTS ? { zoom: 0.88 } : undefined}>
       <p className="notice">
         <b>{t('printable.sheet.forAdult')}</b>
         {t('printable.sheet.keepApart')}
